@@ -1,0 +1,5 @@
+export * from './categorySchema';
+export * from './images';
+export * from './productSchema';
+export * from './stock';
+export * from './supplierSchema';

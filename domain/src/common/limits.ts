@@ -1,0 +1,17 @@
+export const MAX_ORDER_LINE_COUNT = 200;
+export const MAX_LINE_QTY = 10_000;
+export const MAX_STOCK_QTY = 1_000_000;
+export const MAX_UNIT_PRICE_SEN = 10_000_000;
+export const MAX_NOTE_LENGTH = 500;
+export const MAX_NAME_LENGTH = 100;
+export const MAX_ADDRESS_LINE_LENGTH = 200;
+export const MAX_ADDRESS_COUNT = 20;
+export const MAX_CONSUMER_UNPAID_ORDER_COUNT = 5;
+export const MAX_BUSINESS_UNPAID_ORDER_COUNT = 30;
+export const MAX_VOLUME_BREAK_COUNT = 3;
+export const MAX_PHOTO_COUNT = 6;
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+export const MAX_PRICE_SHEET_ROW_COUNT = 5_000;
+export const MAX_PRICE_SHEET_BYTES = 2 * 1024 * 1024;
+export const MAX_LIST_LINE_COUNT = 300;
+export const MAX_LIST_LENGTH = 20_000;

@@ -1,0 +1,2 @@
+export * from './deliverySlots';
+export * from './shopSchemas';

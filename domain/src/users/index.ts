@@ -1,0 +1,3 @@
+export * from './addressSchema';
+export * from './businessSchemas';
+export * from './userSchemas';

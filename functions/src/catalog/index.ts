@@ -1,0 +1,5 @@
+import type { Dependencies } from '../core/dependencies';
+
+export function createStaffCatalogFunctions(dependencies: Dependencies) {
+  return {};
+}

@@ -1,0 +1,22 @@
+import { createAccountFunctions } from './accounts';
+import { createStaffCatalogFunctions } from './catalog';
+import type { Dependencies } from './core/dependencies';
+import { createOrderFunctions, createOrderJobs } from './orders';
+import { createPriceSheetFunctions } from './priceSheet';
+import { createSpendingFunctions } from './spending';
+import { createSystemFunctions } from './system';
+
+/** Returns the deployable functions by name, and the bodies of the scheduled ones as plain `jobs`. */
+export function createFunctions(dependencies: Dependencies) {
+  return {
+    functions: {
+      ...createSystemFunctions(dependencies),
+      ...createAccountFunctions(dependencies),
+      ...createOrderFunctions(dependencies),
+      ...createStaffCatalogFunctions(dependencies),
+      ...createPriceSheetFunctions(dependencies),
+      ...createSpendingFunctions(dependencies),
+    },
+    jobs: createOrderJobs(dependencies),
+  };
+}

@@ -1,0 +1,31 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { defineSecret, defineString } from 'firebase-functions/params';
+
+import { createDatabase } from './core/database';
+import { createSmtpEmailSender } from './core/smtpEmailSender';
+import { createFunctions } from './createFunctions';
+import { createRelayPushSender } from './push/relayPushSender';
+
+const smtpUrl = defineSecret('SMTP_URL');
+const emailFromAddress = defineString('EMAIL_FROM_ADDRESS');
+const signInCodeKey = defineSecret('SIGN_IN_CODE_KEY');
+const paymentCallbackKey = defineSecret('PAYMENT_CALLBACK_KEY');
+const pushRelayUrl = defineSecret('PUSH_RELAY_URL');
+
+const app = initializeApp();
+
+const { functions } = createFunctions({
+  database: createDatabase(getFirestore(app)),
+  auth: getAuth(app),
+  emailSender: createSmtpEmailSender(() => ({ url: smtpUrl.value(), fromAddress: emailFromAddress.value() })),
+  pushSender: createRelayPushSender(() => pushRelayUrl.value()),
+  getNowMs: Date.now,
+  getSignInCodeKey: () => signInCodeKey.value(),
+  getPaymentCallbackKey: () => paymentCallbackKey.value(),
+  secretBindings: { signIn: [smtpUrl, signInCodeKey], payment: [paymentCallbackKey], push: [pushRelayUrl] },
+});
+
+// Firebase deploys each top-level export as a function of that name.
+export = functions;

@@ -1,0 +1,5 @@
+import type { Dependencies } from '../core/dependencies';
+
+export function createSpendingFunctions(dependencies: Dependencies) {
+  return {};
+}
