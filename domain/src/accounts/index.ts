@@ -1,1 +1,4 @@
+export * from './businessRules';
 export * from './contracts';
+export * from './profileSchemas';
+export * from './signInRules';
