@@ -1,1 +1,4 @@
 export * from './contracts';
+export * from './fieldEdit';
+export * from './productEdit';
+export * from './productFields';

@@ -1,5 +1,6 @@
 import type { Dependencies } from '../core/dependencies';
+import { createImageFunctions } from '../images';
 
 export function createStaffCatalogFunctions(dependencies: Dependencies) {
-  return {};
+  return { ...createImageFunctions(dependencies) };
 }
