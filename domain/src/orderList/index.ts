@@ -1,0 +1,2 @@
+export { type OrderListProblem, validateOrderListText } from './orderListLimits';
+export { type ParsedListLine, parseOrderList } from './parseOrderList';
