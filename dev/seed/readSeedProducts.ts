@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { type LocalizedText, unitSchema } from '@petik/domain';
 import Papa from 'papaparse';
 import { z } from 'zod';
 
@@ -14,7 +15,7 @@ const productRowSchema = nameColumnsSchema
     slug: z.string(),
     category: z.string(),
     aliases: z.string(),
-    unit: z.enum(['kg', 'g500', 'bunch', 'piece', 'box']),
+    unit: unitSchema,
     retail_price_sen: z.coerce.number().int().positive(),
     price_source: z.enum(['pricecatcher', 'estimate']),
     qty_step: z.coerce.number().positive(),
@@ -38,6 +39,8 @@ const categoryRowSchema = nameColumnsSchema
     cutout: row.cutout,
   }));
 
+const descriptionRowSchema = z.object({ slug: z.string(), en: z.string(), ms: z.string(), zh: z.string() });
+
 export type SeedProductRow = z.infer<typeof productRowSchema>;
 export type SeedCategoryRow = z.infer<typeof categoryRowSchema>;
 
@@ -52,4 +55,9 @@ export function readSeedProductRows(): SeedProductRow[] {
 
 export function readSeedCategoryRows(): SeedCategoryRow[] {
   return z.array(categoryRowSchema).parse(readCsvRows('categories.csv'));
+}
+
+export function readSeedDescriptions(): Map<string, LocalizedText> {
+  const rows = z.array(descriptionRowSchema).parse(readCsvRows('descriptions.csv'));
+  return new Map(rows.map(({ slug, ...descriptions }) => [slug, descriptions]));
 }
