@@ -1,0 +1,46 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useContext, type ComponentRef, type ComponentType, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { fontFamilyByWeight } from '../../constants/fonts';
+import { MAX_FONT_SCALE, typography } from '../../constants/typography';
+import { createThemedStyles, useTheme } from '../../theme';
+import { IsInSheetContext } from './Sheet';
+
+export type TextInputHandle = ComponentRef<typeof TextInput>;
+
+export interface BareTextInputProps extends TextInputProps {
+  ref?: Ref<TextInputHandle>;
+}
+
+// The library's ref type predates React Native's generated types; the instance is the same.
+const SheetTextInput = BottomSheetTextInput as ComponentType<TextInputProps>;
+
+/** A themed input without a frame. Inside a sheet it keeps the sheet above the keyboard. */
+export function BareTextInput({ style, ...inputProps }: BareTextInputProps) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
+
+  return (
+    <Input
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.primary}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.input, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  input: {
+    minWidth: 0,
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    fontFamily: fontFamilyByWeight[typography.large.fontWeight],
+    fontSize: typography.large.fontSize,
+    color: colors.text,
+  },
+}));

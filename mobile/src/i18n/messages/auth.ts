@@ -1,0 +1,7 @@
+import { defineMessages } from '../defineMessages';
+
+export const auth = defineMessages({
+  en: {},
+  zh: {},
+  ms: {},
+});

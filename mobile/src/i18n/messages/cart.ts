@@ -1,0 +1,7 @@
+import { defineMessages } from '../defineMessages';
+
+export const cart = defineMessages({
+  en: {},
+  zh: {},
+  ms: {},
+});

@@ -1,0 +1,7 @@
+import { defineMessages } from '../defineMessages';
+
+export const catalog = defineMessages({
+  en: {},
+  zh: {},
+  ms: {},
+});

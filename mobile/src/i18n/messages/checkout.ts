@@ -1,0 +1,7 @@
+import { defineMessages } from '../defineMessages';
+
+export const checkout = defineMessages({
+  en: {},
+  zh: {},
+  ms: {},
+});

@@ -1,0 +1,7 @@
+import { defineMessages } from '../defineMessages';
+
+export const orders = defineMessages({
+  en: {},
+  zh: {},
+  ms: {},
+});

@@ -1,0 +1,7 @@
+import { defineMessages } from '../defineMessages';
+
+export const priceSheet = defineMessages({
+  en: {},
+  zh: {},
+  ms: {},
+});

@@ -1,0 +1,7 @@
+import { defineMessages } from '../defineMessages';
+
+export const profile = defineMessages({
+  en: {},
+  zh: {},
+  ms: {},
+});

@@ -1,0 +1,7 @@
+import { defineMessages } from '../defineMessages';
+
+export const quickOrder = defineMessages({
+  en: {},
+  zh: {},
+  ms: {},
+});

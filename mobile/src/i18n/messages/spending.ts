@@ -1,0 +1,7 @@
+import { defineMessages } from '../defineMessages';
+
+export const spending = defineMessages({
+  en: {},
+  zh: {},
+  ms: {},
+});

@@ -1,0 +1,7 @@
+import { defineMessages } from '../defineMessages';
+
+export const staffBusinesses = defineMessages({
+  en: {},
+  zh: {},
+  ms: {},
+});

@@ -1,0 +1,7 @@
+import { defineMessages } from '../defineMessages';
+
+export const staffCatalog = defineMessages({
+  en: {},
+  zh: {},
+  ms: {},
+});

@@ -1,0 +1,7 @@
+import { defineMessages } from '../defineMessages';
+
+export const staffOrders = defineMessages({
+  en: {},
+  zh: {},
+  ms: {},
+});

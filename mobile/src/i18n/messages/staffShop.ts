@@ -1,0 +1,7 @@
+import { defineMessages } from '../defineMessages';
+
+export const staffShop = defineMessages({
+  en: {},
+  zh: {},
+  ms: {},
+});

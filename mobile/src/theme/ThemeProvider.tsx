@@ -1,0 +1,39 @@
+import { createContext, useContext, useEffect, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { darkColors, lightColors, type Colors } from '../constants/colors';
+
+export const appearancePreferences = ['system', 'light', 'dark'] as const;
+export type AppearancePreference = (typeof appearancePreferences)[number];
+
+export interface Theme {
+  colors: Colors;
+  isDark: boolean;
+}
+
+export const lightTheme: Theme = { colors: lightColors, isDark: false };
+export const darkTheme: Theme = { colors: darkColors, isDark: true };
+
+const ThemeContext = createContext(lightTheme);
+
+interface ThemeProviderProps {
+  appearance: AppearancePreference;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ appearance, children }: ThemeProviderProps) {
+  const systemScheme = useColorScheme();
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const theme = scheme === 'dark' ? darkTheme : lightTheme;
+
+  useEffect(() => {
+    // The root view shows during screen transitions and keyboard animations.
+    void setBackgroundColorAsync(theme.colors.canvas);
+  }, [theme]);
+
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}

@@ -1,0 +1,5 @@
+export { tones, type ColorName, type Tone } from '../constants/colors';
+export { durationsMs, iconSizes, opacities, radii, shadows, sizes, spacing } from '../constants/layout';
+export { createThemedStyles } from './createThemedStyles';
+export { appearancePreferences, ThemeProvider, useTheme, type AppearancePreference } from './ThemeProvider';
+export { useNavigationTheme } from './useNavigationTheme';
