@@ -1,2 +1,3 @@
 export { type OrderListProblem, validateOrderListText } from './orderListLimits';
 export { type ParsedListLine, parseOrderList } from './parseOrderList';
+export { type ListLineEdit, type ListLineReview, reviewListLine } from './reviewListLine';

@@ -1,0 +1,7 @@
+export {
+  buildOrderGuide,
+  calculatePriceChangeSen,
+  ORDER_GUIDE_ORDER_COUNT,
+  type OrderGuideEntry,
+} from './buildOrderGuide';
+export { type CartAdditionPlan, planCartAddition, type PlannedRow } from './planCartAddition';
