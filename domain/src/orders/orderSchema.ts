@@ -40,10 +40,24 @@ export const orderLineSchema = z.object({
 });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
-/** `orders/{id}`. Account deletion sets `userId`, `buyer` and `addressSnapshot` to null and empties `note`. */
+export const cancellationSchema = z.object({
+  cause: z.enum(['buyer', 'staff', 'paymentExpired', 'paymentFailed', 'accountDeleted']),
+  /** What staff typed for the buyer; empty for every other cause. */
+  reason: z.string(),
+  /** The goods were already packed, and staff returned them to stock. */
+  isRestocked: z.boolean(),
+});
+export type Cancellation = z.infer<typeof cancellationSchema>;
+
+export const PAYMENT_ISSUES = ['reported', 'underpaid', 'refundDue'] as const;
+export type PaymentIssue = (typeof PAYMENT_ISSUES)[number];
+
+/** `orders/{id}`. Account deletion sets `userId`, `buyer` and `addressSnapshot` to null and empties free text. */
 export const orderSchema = z.object({
   id: z.string(),
+  /** Equal to `id`, which makes it unique. */
   reference: z.string(),
+  requestId: z.string(),
   userId: z.string().nullable(),
   buyer: z
     .object({
@@ -61,10 +75,15 @@ export const orderSchema = z.object({
   note: z.string(),
   lines: z.array(orderLineSchema),
   status: orderStatusSchema,
+  cancellation: cancellationSchema.nullable(),
   paymentMethod: paymentMethodSchema,
   paymentStatus: paymentStatusSchema,
   /** Null for cash on delivery. */
   paymentDueAt: timestampSchema.nullable(),
+  /** When the buyer reported a payment; null again once money is recorded or staff dismiss the report. */
+  paymentReportedAt: timestampSchema.nullable(),
+  /** Why the order is in the staff payment queue. Derived, and stored so that it can be queried. */
+  paymentIssue: z.enum(PAYMENT_ISSUES).nullable(),
   subtotalSen: z.number(),
   deliveryFeeSen: z.number(),
   totalSen: z.number(),
@@ -82,3 +101,17 @@ export const statusEventSchema = z.object({
   byUserId: z.string().nullable(),
 });
 export type StatusEvent = z.infer<typeof statusEventSchema>;
+
+/** `orders/{orderId}/payments/{id}`: money received or returned. `id` is a hash of `kind` and `transactionId`. */
+export const paymentRecordSchema = z.object({
+  id: z.string(),
+  orderId: z.string(),
+  kind: z.enum(['payment', 'refund']),
+  source: z.enum(['callback', 'staff', 'cash']),
+  transactionId: z.string(),
+  amountSen: z.number(),
+  at: timestampSchema,
+  /** The staff member who recorded it; null for a callback. */
+  byUserId: z.string().nullable(),
+});
+export type PaymentRecord = z.infer<typeof paymentRecordSchema>;
