@@ -1,4 +1,6 @@
+export * from './cartAdditions';
 export * from './cartLine';
+export * from './cartSummary';
 export * from './lineCheck';
 export * from './linePrice';
 export * from './priceTermsRules';
