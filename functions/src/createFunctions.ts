@@ -1,8 +1,10 @@
 import { createAccountFunctions } from './accounts';
 import { createStaffCatalogFunctions } from './catalog';
 import type { Dependencies } from './core/dependencies';
+import { createImageFunctions } from './images';
 import { createOrderFunctions, createOrderJobs } from './orders';
 import { createPriceSheetFunctions } from './priceSheet';
+import { createShopFunctions } from './shop';
 import { createSpendingFunctions } from './spending';
 import { createSystemFunctions } from './system';
 
@@ -14,6 +16,8 @@ export function createFunctions(dependencies: Dependencies) {
       ...createAccountFunctions(dependencies),
       ...createOrderFunctions(dependencies),
       ...createStaffCatalogFunctions(dependencies),
+      ...createImageFunctions(dependencies),
+      ...createShopFunctions(dependencies),
       ...createPriceSheetFunctions(dependencies),
       ...createSpendingFunctions(dependencies),
     },
