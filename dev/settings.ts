@@ -1,7 +1,9 @@
 /** Addresses and credentials of the local stack. The emulator ports repeat those in firebase.dev.json. */
 
+import { FUNCTIONS_REGION } from '@petik/domain';
+
 export const PROJECT_ID = 'demo-petik';
-export const FUNCTIONS_REGION = 'asia-southeast1';
+export const PAYMENT_CALLBACK_KEY = 'development-payment-callback-key';
 export const LOOPBACK_HOST = '127.0.0.1';
 
 export const PORTS = {
@@ -23,3 +25,7 @@ export function getFunctionsUrl(host: string): string {
 export function getDevelopmentServerUrl(host: string): string {
   return `http://${host}:${PORTS.developmentServer}`;
 }
+
+export const APP_URL = `http://localhost:${PORTS.app}`;
+
+export const PAYMENT_PAGE_PATH = '/pay';

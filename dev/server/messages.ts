@@ -9,12 +9,15 @@ export interface ReceivedEmail {
   receivedAt: number;
 }
 
-export interface SentPush {
-  /** Increases by one with each push; `GET /api/pushes?afterId=N` returns the later ones. */
-  id: number;
+export interface PushRequest {
   token: string;
   title: string;
   body: string;
   orderId: string | null;
+}
+
+export interface SentPush extends PushRequest {
+  /** Increases by one with each push; `GET /api/pushes?afterId=N` returns the later ones. */
+  id: number;
   sentAt: number;
 }

@@ -1,0 +1,17 @@
+import { DEV_DIRECTORY } from './paths';
+import { runProcess } from './runProcess';
+
+/** Runs the Expo CLI in the development project. The app reaches the backend at `backendHost`. */
+export function runExpo(args: string[], backendHost: string): Promise<number> {
+  return runProcess('expo', args, {
+    cwd: DEV_DIRECTORY,
+    stdio: 'inherit',
+    env: {
+      BROWSER: 'none',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_PUBLIC_BACKEND_HOST: backendHost,
+      REACT_NATIVE_PACKAGER_HOSTNAME: backendHost,
+    },
+  });
+}

@@ -1,0 +1,11 @@
+export { expect } from '@playwright/test';
+export { listEmails, listPushes, runJob } from '../../dev/server/client';
+export { postPaymentCallback } from '../../dev/server/createPaymentRouter';
+export { auth, database, dependencies } from './adminSdk';
+export { callFunction } from './callFunction';
+export type { TestData, TestUser } from './createTestData';
+export type { AppWindow } from './openAppWindow';
+export { scene } from './screenshots/scene';
+export { getSeedLogin } from './seedLogins';
+export { test } from './test';
+export { waitForSignInCode } from './waitForSignInCode';
