@@ -12,7 +12,9 @@ const smtpUrl = defineSecret('SMTP_URL');
 const emailFromAddress = defineString('EMAIL_FROM_ADDRESS');
 const signInCodeKey = defineSecret('SIGN_IN_CODE_KEY');
 const paymentCallbackKey = defineSecret('PAYMENT_CALLBACK_KEY');
-const pushRelayUrl = defineSecret('PUSH_RELAY_URL');
+const pushRelayUrl = defineString('PUSH_RELAY_URL');
+const pushRelayToken = defineSecret('PUSH_RELAY_TOKEN');
+const iosBundleId = defineString('IOS_BUNDLE_ID', { default: 'my.petik.app' });
 
 const app = initializeApp();
 
@@ -20,11 +22,15 @@ const { functions } = createFunctions({
   database: createDatabase(getFirestore(app)),
   auth: getAuth(app),
   emailSender: createSmtpEmailSender(() => ({ url: smtpUrl.value(), fromAddress: emailFromAddress.value() })),
-  pushSender: createRelayPushSender(() => pushRelayUrl.value()),
+  pushSender: createRelayPushSender(() => ({
+    url: pushRelayUrl.value(),
+    bearerToken: pushRelayToken.value(),
+    apnsTopic: iosBundleId.value(),
+  })),
   getNowMs: Date.now,
   getSignInCodeKey: () => signInCodeKey.value(),
   getPaymentCallbackKey: () => paymentCallbackKey.value(),
-  secretBindings: { signIn: [smtpUrl, signInCodeKey], payment: [paymentCallbackKey], push: [pushRelayUrl] },
+  secretBindings: { signIn: [smtpUrl, signInCodeKey], payment: [paymentCallbackKey], push: [pushRelayToken] },
 });
 
 // Firebase deploys each top-level export as a function of that name.

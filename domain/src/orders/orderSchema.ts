@@ -109,6 +109,8 @@ export const paymentRecordSchema = z.object({
   kind: z.enum(['payment', 'refund']),
   source: z.enum(['callback', 'staff', 'cash']),
   transactionId: z.string(),
+  /** Tells a staff member's retry from a second entry of the same transaction. */
+  requestId: z.string().nullable(),
   amountSen: z.number(),
   at: timestampSchema,
   /** The staff member who recorded it; null for a callback. */
