@@ -1,0 +1,3 @@
+export function useStaffBusinessesBadgeCount(): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function useStaffOrdersBadgeCount(): number {
+  return 0;
+}

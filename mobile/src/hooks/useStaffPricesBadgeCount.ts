@@ -1,0 +1,3 @@
+export function useStaffPricesBadgeCount(): number {
+  return 0;
+}

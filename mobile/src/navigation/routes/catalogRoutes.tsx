@@ -1,0 +1,15 @@
+import { SearchScreen } from '../../screens/buyer/SearchScreen';
+import { ProductDetailScreen } from '../../screens/buyer/ProductDetailScreen';
+import { Stack } from '../Stack';
+
+export type CatalogParamList = {
+  Search: undefined;
+  ProductDetail: { productId: string };
+};
+
+export const catalogScreens = (
+  <>
+    <Stack.Screen name="Search" component={SearchScreen} />
+    <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
+  </>
+);

@@ -1,0 +1,3 @@
+export type PriceSheetParamList = Record<never, never>;
+
+export const priceSheetScreens = <></>;

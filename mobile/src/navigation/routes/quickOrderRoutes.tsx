@@ -1,0 +1,3 @@
+export type QuickOrderParamList = Record<never, never>;
+
+export const quickOrderScreens = <></>;

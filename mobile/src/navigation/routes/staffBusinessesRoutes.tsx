@@ -1,0 +1,3 @@
+export type StaffBusinessesParamList = Record<never, never>;
+
+export const staffBusinessesScreens = <></>;

@@ -1,0 +1,3 @@
+export type StaffShopParamList = Record<never, never>;
+
+export const staffShopScreens = <></>;

@@ -1,0 +1,3 @@
+export * from './createFakeServices';
+export * from './createTestStore';
+export * from './renderScreen';
