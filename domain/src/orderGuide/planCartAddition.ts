@@ -23,6 +23,8 @@ export interface PlannedRow {
   cartQty: number;
   tier: Tier;
   unitPriceSen: number;
+  /** Of the product's whole cart line. */
+  lineTotalSen: number;
   /** For the product's whole cart line. `rowQty` is the quantity of this row that reaches it. */
   hint: (ThresholdHint & { rowQty: number }) | null;
 }
@@ -62,7 +64,7 @@ export function planCartAddition<Request extends { product: Product; qty: number
   const rows = allocations.map(({ request, qty, maxQty }) => {
     const { product } = request;
     const cartLine = { product, qty: lineQtyById.get(product.id) ?? 0, ...input.getBuyerTerms(product.id) };
-    const { tier, unitPriceSen } = calculateLinePrice(cartLine);
+    const { tier, unitPriceSen, lineTotalSen } = calculateLinePrice(cartLine);
     const hint = qty > 0 ? findThresholdHint(cartLine) : null;
     const plan: PlannedRow = {
       qty,
@@ -71,6 +73,7 @@ export function planCartAddition<Request extends { product: Product; qty: number
       cartQty: cartQtyById.get(product.id) ?? 0,
       tier,
       unitPriceSen,
+      lineTotalSen,
       hint: hint && { ...hint, rowQty: addQty(qty, subtractQty(hint.qty, cartLine.qty)) },
     };
     return { ...request, plan };
