@@ -1,5 +1,6 @@
 import type { Dependencies } from '../../functions/src/core/dependencies';
 import { seedCatalog } from './seedCatalog';
+import { seedOrders } from './seedOrders';
 import { seedShop } from './seedShop';
 import { seedUsers } from './seedUsers';
 
@@ -13,4 +14,5 @@ export async function seedDatabase(
     seedShop(dependencies.database, paymentPageUrl),
     seedUsers(dependencies),
   ]);
+  await seedOrders(dependencies);
 }

@@ -10,6 +10,5 @@ export * from './paymentCallback';
 export * from './paymentOptions';
 export * from './paymentState';
 export * from './placeOrderRequest';
-export * from './planReorder';
 export * from './statusMove';
 export * from './stockChanges';
