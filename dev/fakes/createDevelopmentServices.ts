@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, connectAuthEmulator, initializeAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
-import { Platform, TextInput } from 'react-native';
+import { Platform } from 'react-native';
 
 import { createDeviceServices } from '../../mobile/src/services/device/createDeviceServices';
 import { createDeviceAuthPersistence } from '../../mobile/src/services/firebase/createDeviceAuthPersistence';
@@ -11,6 +11,7 @@ import { FIREBASE_OPTIONS, getDevelopmentServerUrl, getFunctionsUrl, PORTS } fro
 import { browserServices } from './browserServices';
 import { createFakeCrashReporter } from './createFakeCrashReporter';
 import { createFakePushService } from './createFakePushService';
+import { installBrowserShims } from './installBrowserShims';
 
 /** Connects the app to the emulators on `host`. A phone keeps its real device adapters, except for push. */
 export function createDevelopmentServices(host: string): Services {
@@ -32,8 +33,7 @@ export function createDevelopmentServices(host: string): Services {
 
   // End-to-end tests and the browser's console reach the fakes through this global.
   Object.assign(globalThis, { petikFakes: { push, crashReporter } });
-  // BottomSheetTextInput calls this on blur, and react-native-web does not define it.
-  if (isBrowser) Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  if (isBrowser) installBrowserShims();
 
   return { ...createFirebaseServices(app, getFunctionsUrl(host)), ...deviceServices, push, crashReporter };
 }

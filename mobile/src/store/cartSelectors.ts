@@ -1,4 +1,5 @@
 import {
+  calculateOrderTotals,
   evaluateCartLine,
   evaluateUncheckedCartLine,
   summarizeCart,
@@ -7,7 +8,7 @@ import {
 } from '@petik/domain';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import { getBuyerTerms } from './buyerSlice';
+import { getBuyerTerms, selectChosenServiceArea } from './buyerSlice';
 import { selectCartLines } from './cartSlice';
 import { selectCatalogStatus } from './catalogSelectors';
 import { selectProductsById } from './catalogSlice';
@@ -36,4 +37,10 @@ export const selectCartSummary = createSelector(
       }),
     );
   },
+);
+
+/** At today's prices. The delivery fee counts once it is known. */
+export const selectCartTotalSen = createSelector(
+  [selectCartSummary, selectChosenServiceArea],
+  (summary, serviceArea) => calculateOrderTotals(summary.lines, serviceArea?.deliveryFeeSen ?? 0).totalSen,
 );

@@ -42,6 +42,9 @@ export const cartSlice = createSlice({
         if (canRestore) state.lines.splice(index, 0, line);
       }
     },
+    checkoutStarted(state) {
+      state.rejectedProductIds = [];
+    },
     orderRejected(state, { payload: productIds }: PayloadAction<string[]>) {
       state.rejectedProductIds = productIds;
     },
@@ -61,7 +64,8 @@ export const cartSlice = createSlice({
   },
 });
 
-export const { cartLinesChanged, cartLinesRemoved, cartRemovalUndone, orderRejected } = cartSlice.actions;
+export const { cartLinesChanged, cartLinesRemoved, cartRemovalUndone, checkoutStarted, orderRejected } =
+  cartSlice.actions;
 export const {
   selectCartLines,
   selectCartLineCount,

@@ -9,6 +9,8 @@ type CatalogState = {
   productById: Record<string, Product>;
   /** Server time of the last product snapshot. Null until products arrive from storage or the server. */
   updatedAt: number | null;
+  /** False while the products are those restored from storage. */
+  isFromServer: boolean;
   hasListenerFailed: boolean;
   /** Null until loaded. */
   categories: Category[] | null;
@@ -19,6 +21,7 @@ const initialState: CatalogState = {
   productIds: [],
   productById: {},
   updatedAt: null,
+  isFromServer: false,
   hasListenerFailed: false,
   categories: null,
   shopSettings: null,
@@ -42,6 +45,7 @@ export const catalogSlice = createSlice({
   reducers: {
     productsReceived(state, { payload: snapshot }: PayloadAction<ProductSnapshot>) {
       applySnapshot(state, snapshot);
+      state.isFromServer = true;
     },
     categoriesReceived(state, { payload: categories }: PayloadAction<Category[]>) {
       state.categories = categories;
@@ -67,6 +71,7 @@ export const catalogSlice = createSlice({
     selectProductsById: (state) => state.productById,
     selectProductById: (state, productId: string) => state.productById[productId],
     selectCatalogUpdatedAt: (state) => state.updatedAt,
+    selectIsCatalogFromServer: (state) => state.isFromServer,
     selectHasListenerFailed: (state) => state.hasListenerFailed,
     selectCategories: (state) => state.categories ?? NO_CATEGORIES,
     selectShopSettings: (state) => state.shopSettings ?? DEFAULT_SHOP_SETTINGS,
@@ -85,6 +90,7 @@ export const {
   selectProductsById,
   selectProductById,
   selectCatalogUpdatedAt,
+  selectIsCatalogFromServer,
   selectHasListenerFailed,
   selectCategories,
   selectShopSettings,
