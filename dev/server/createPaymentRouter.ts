@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { PAYMENT_SIGNATURE_HEADER, type PaymentCallback } from '@petik/domain';
+import { PAYMENT_SIGNATURE_HEADER, formatSenAsDecimal, type PaymentCallback } from '@petik/domain';
 import escapeHtml from 'escape-html';
 import express, { type Router } from 'express';
 import { z } from 'zod';
@@ -26,7 +26,7 @@ export function postPaymentCallback(payment: Omit<PaymentCallback, 'transactionI
 }
 
 function renderPaymentForm({ reference, amountSen }: z.infer<typeof pageQuerySchema>): string {
-  return `<p>Order ${escapeHtml(reference)}: <strong>RM ${(amountSen / 100).toFixed(2)}</strong>. No money moves.</p>
+  return `<p>Order ${escapeHtml(reference)}: <strong>RM ${formatSenAsDecimal(amountSen)}</strong>. No money moves.</p>
     <form method="post">
       <button name="status" value="paid">Pay</button>
       <button name="status" value="failed">Decline</button>

@@ -11,6 +11,7 @@ export function runExpo(args: string[], backendHost: string): Promise<number> {
       EXPO_NO_TELEMETRY: '1',
       EXPO_OFFLINE: '1',
       EXPO_PUBLIC_BACKEND_HOST: backendHost,
+      EXPO_UNSTABLE_BONJOUR: '0',
       REACT_NATIVE_PACKAGER_HOSTNAME: backendHost,
     },
   });

@@ -1,11 +1,14 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 import { ROOT_DIRECTORY } from './paths';
 import { registerStopCallback } from './shutdown';
 
 interface ProcessOptions extends Pick<SpawnOptions, 'cwd' | 'stdio'> {
   /** Added to this process's environment. */
   env?: Record<string, string>;
+  /** Lines of stdout that match are not printed. */
+  hiddenLinePattern?: RegExp;
 }
 
 /**
@@ -18,14 +21,21 @@ export async function runProcess(
   args: string[],
   options: ProcessOptions = {},
 ): Promise<number> {
+  const { hiddenLinePattern, ...spawnOptions } = options;
   const childProcess = spawn(command, args, {
     cwd: ROOT_DIRECTORY,
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', hiddenLinePattern ? 'pipe' : 'inherit', 'inherit'],
     detached: true,
-    ...options,
+    ...spawnOptions,
     env: { ...process.env, ...options.env },
   });
   const exit = once(childProcess, 'exit');
+
+  if (hiddenLinePattern && childProcess.stdout) {
+    createInterface(childProcess.stdout).on('line', (line) => {
+      if (!hiddenLinePattern.test(line)) console.log(line);
+    });
+  }
 
   registerStopCallback(async () => {
     const isRunning = childProcess.exitCode === null && childProcess.signalCode === null;

@@ -29,6 +29,9 @@ const CLI_ENVIRONMENT = {
   NODE_COMPILE_CACHE: path.join(ROOT_DIRECTORY, 'node_modules/.cache/functions-emulator'),
 };
 
+/** The CLI prints these for every call and every worker, which buries the sign-in codes and the errors. */
+const ROUTINE_LOG_PATTERN = /Callable request verification passed|Loaded environment variables/;
+
 /** The CLI takes hosts only from a configuration file, which must be in the repository root. */
 async function writeConfigForHost(host: string): Promise<string> {
   const { auth, firestore, functions } = firebaseConfig.emulators;
@@ -53,8 +56,8 @@ export async function startEmulators(emulatorNames: EmulatorName[], listenHost: 
     `--only=${emulatorNames.join(',')}`,
     '--log-verbosity=QUIET',
   ];
-  void runProcess('firebase', args, { env: CLI_ENVIRONMENT }).then((exitCode) =>
-    shutDown(1, `The Firebase emulators exited with code ${exitCode}.`),
+  void runProcess('firebase', args, { env: CLI_ENVIRONMENT, hiddenLinePattern: ROUTINE_LOG_PATTERN }).then(
+    (exitCode) => shutDown(1, `The Firebase emulators exited with code ${exitCode}.`),
   );
   await Promise.all(emulatorNames.map((emulatorName) => waitForUrl(READINESS_URLS[emulatorName])));
 }

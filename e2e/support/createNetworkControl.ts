@@ -1,13 +1,13 @@
-import type { BrowserContext, Route } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { APP_URL, LOOPBACK_HOST, PORTS, getFunctionsUrl } from '../../dev/settings';
 
 const FIRESTORE_URL_PATTERN = `http://${LOOPBACK_HOST}:${PORTS.firestore}/**`;
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
-export type NetworkControl = ReturnType<typeof createNetworkControl>;
-
 /** Injects faults into one window's requests. Each fault lasts until `restore`. */
-export function createNetworkControl(context: BrowserContext) {
+export function createNetworkControl(page: Page) {
+  const context = page.context();
+  let offlineScript: { dispose(): Promise<void> } | null = null;
   const heldRoutes: Route[] = [];
   const holdRoute = (route: Route) => void heldRoutes.push(route);
   const routeFunction = (functionName: string, handler: (route: Route) => unknown) =>
@@ -26,6 +26,10 @@ export function createNetworkControl(context: BrowserContext) {
         async (route) => route.fulfill({ response: await route.fetch() }),
       );
       await context.setOffline(true);
+      // Chromium keeps failing requests after a reload, but resets navigator.onLine to true.
+      offlineScript ??= await page.addInitScript(() => {
+        Object.defineProperty(navigator, 'onLine', { value: false, configurable: true });
+      });
     },
 
     /** The device is connected, but no new request reaches Auth, Firestore or the Functions. */
@@ -66,9 +70,17 @@ export function createNetworkControl(context: BrowserContext) {
       routeFunction(functionName, (route) => route.fulfill({ json: { result }, headers: CORS_HEADERS })),
 
     async restore() {
-      await context.setOffline(false);
       await Promise.allSettled(heldRoutes.splice(0).map((route) => route.continue()));
       await context.unrouteAll({ behavior: 'ignoreErrors' });
+      if (!offlineScript) return;
+
+      await offlineScript.dispose();
+      offlineScript = null;
+      await context.setOffline(false);
+      await page.evaluate(() => {
+        Reflect.deleteProperty(navigator, 'onLine');
+        dispatchEvent(new Event('online'));
+      });
     },
   };
 }

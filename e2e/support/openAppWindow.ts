@@ -44,7 +44,8 @@ export async function openAppWindow(browser: Browser, options: WindowOptions) {
     viewport: options.viewport ?? { width: 390, height: 844 },
     deviceScaleFactor: options.deviceScaleFactor ?? 1,
     reducedMotion: 'reduce',
-    permissions: ['clipboard-read', 'clipboard-write'],
+    // A page that was loaded in airplane mode needs permission to reach the emulators afterwards.
+    permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
   });
   // Against `npm run dev`, this keeps Metro's hot reloads out of a running test.
   await context.routeWebSocket(/\/(hot|message)\b/, () => {});
@@ -55,7 +56,7 @@ export async function openAppWindow(browser: Browser, options: WindowOptions) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: options.safeAreaInsets });
   }
   const errors = collectErrors(page, [...NETWORK_LOG_PATTERNS, ...expectedErrors]);
-  const network = createNetworkControl(context);
+  const network = createNetworkControl(page);
   if (shouldLaunch) await launchApp(page, path);
 
   return {

@@ -53,13 +53,18 @@ interface SceneFixtures {
 export const scene = test.extend<SceneFixtures>({
   capture: async ({ appWindows }, use, testInfo) => {
     const area = path.basename(testInfo.file, '.scenes.ts');
+    const captureNameByFinding = new Map<string, string>();
 
     await use(async (name, appWindow = appWindows.at(-1)) => {
       if (!appWindow) throw new Error(`Call openApp before capturing name "${name}"`);
       const filePath = path.join(ROOT_DIRECTORY, 'screenshots', area, testInfo.project.name, `${name}.png`);
       await saveStableScreenshot(appWindow.page, filePath);
       testInfo.annotations.push({ type: CAPTURE_ANNOTATION_TYPE, description: filePath });
-      expect.soft(await findSeriousViolations(appWindow.page), `axe findings in "${name}"`).toEqual([]);
+      for (const finding of await findSeriousViolations(appWindow.page))
+        captureNameByFinding.set(finding, name);
     });
+
+    const findings = [...captureNameByFinding].map(([finding, name]) => `[${name}] ${finding}`);
+    expect(findings, 'axe findings').toEqual([]);
   },
 });
