@@ -1,5 +1,5 @@
+import { useServices } from '../../services/ServicesContext';
 import { Thumbnail, type ThumbnailProps } from '../ui';
-import { useImageUri } from './useImageUri';
 
 interface ProductThumbnailProps extends Omit<ThumbnailProps, 'uri'> {
   /** An entry of `Product.imageUrls`. */
@@ -7,7 +7,7 @@ interface ProductThumbnailProps extends Omit<ThumbnailProps, 'uri'> {
 }
 
 export function ProductThumbnail({ imageUrl, ...thumbnailProps }: ProductThumbnailProps) {
-  const getImageUri = useImageUri();
+  const { resolveImageUrl } = useServices();
 
-  return <Thumbnail uri={imageUrl ? getImageUri(imageUrl, 'grid') : null} {...thumbnailProps} />;
+  return <Thumbnail uri={imageUrl ? resolveImageUrl(imageUrl, 'grid') : null} {...thumbnailProps} />;
 }

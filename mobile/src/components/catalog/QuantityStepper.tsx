@@ -1,7 +1,8 @@
-import { getMaxOrderQty, getNextQty, getPreviousQty, type Product } from '@petik/domain';
+import { findReachedTier, getMaxOrderQty, getNextQty, getPreviousQty, type Product } from '@petik/domain';
 import { useState } from 'react';
+import { useBuyerTerms } from '../../hooks/useBuyerTerms';
 import { useTranslation } from '../../i18n';
-import { playSelectionHaptic, showToast, Stepper, type StepperProps } from '../ui';
+import { playImpactHaptic, playSelectionHaptic, showToast, Stepper, type StepperProps } from '../ui';
 import { describeQtyLimit } from './qtyMessages';
 import { QuantitySheet } from './QuantitySheet';
 
@@ -22,13 +23,17 @@ export function QuantityStepper({
 }: QuantityStepperProps) {
   const translation = useTranslation();
   const { t, formatQty, localizeText } = translation;
+  const buyerTerms = useBuyerTerms(product.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const previousQty = getPreviousQty(product, qty);
   const isAtMinimum = previousQty === 0 && (!canRemove || qty === 0);
   const isAtMaximum = qty >= getMaxOrderQty(product);
 
   function changeQty(newQty: number) {
-    playSelectionHaptic();
+    const getUnitPriceSen = (lineQty: number) =>
+      findReachedTier({ product, qty: lineQty, ...buyerTerms }).unitPriceSen;
+    if (getUnitPriceSen(newQty) < getUnitPriceSen(qty)) playImpactHaptic();
+    else playSelectionHaptic();
     onChange(newQty);
   }
 

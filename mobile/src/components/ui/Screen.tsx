@@ -26,6 +26,7 @@ interface ScreenProps extends ScreenHeaderProps {
   body?: 'scroll' | 'fixed';
   /** `panel` is one padded surface without panels, for short forms. */
   surface?: 'canvas' | 'panel';
+  onScroll?: (offsetY: number) => void;
 }
 
 export function Screen({
@@ -35,6 +36,7 @@ export function Screen({
   footer,
   body = 'scroll',
   surface = 'canvas',
+  onScroll,
   children,
   ...headerProps
 }: ScreenProps) {
@@ -86,6 +88,7 @@ export function Screen({
       <KeyboardAwareScrollView
         bottomOffset={FOCUSED_FIELD_MARGIN + (footer ? footerHeight : 0)}
         keyboardShouldPersistTaps="handled"
+        onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
         style={styles.flexible}
         contentContainerStyle={[bodyStyle, { paddingBottom: spacing.sm + (footer ? 0 : bottomInset) }]}
       >

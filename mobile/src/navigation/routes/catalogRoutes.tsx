@@ -3,7 +3,7 @@ import { ProductDetailScreen } from '../../screens/buyer/ProductDetailScreen';
 import { Stack } from '../Stack';
 
 export type CatalogParamList = {
-  Search: undefined;
+  Search: { opensFilterSheet?: boolean; categoryId?: string } | undefined;
   ProductDetail: { productId: string };
 };
 
