@@ -9,6 +9,7 @@ export interface SheetHeader {
   rowIndex: number;
   cells: string[];
   productColumnIndexes: number[];
+  /** In the order of `PRICE_SHEET_FIELDS`, so a row's first error does not depend on the column order. */
   valueColumns: { field: PriceSheetField; columnIndex: number; isInKilograms: boolean }[];
   ignoredHeaders: string[];
 }
@@ -63,6 +64,9 @@ function readHeader(row: SheetCell[], rowIndex: number): SheetHeader {
       header.ignoredHeaders.push(headerText);
     }
   }
+  header.valueColumns.sort(
+    (left, right) => PRICE_SHEET_FIELDS.indexOf(left.field) - PRICE_SHEET_FIELDS.indexOf(right.field),
+  );
   return header;
 }
 

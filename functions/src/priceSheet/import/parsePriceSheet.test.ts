@@ -1,5 +1,6 @@
 import { MAX_PRICE_SHEET_BYTES, MAX_PRICE_SHEET_ROW_COUNT } from '@petik/domain';
 import { buildProduct } from '@petik/domain/testing';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 
@@ -116,6 +117,21 @@ describe('parsePriceSheet', () => {
     expect(await parsePriceSheet(bytes, PRODUCTS)).toMatchObject({
       changes: [TOMATO_CHANGE],
       errors: [{ rowNumber: 5, errorCode: 'unknownProduct' }],
+    });
+  });
+
+  it('reports an XLSX cell whose formula failed', async () => {
+    const workbook = await writeExcelFile([
+      ['Product', 'Retail'],
+      ['Tomato', 6.5],
+    ]).toBuffer();
+    const files = unzipSync(workbook);
+    const sheetPath = 'xl/worksheets/sheet1.xml';
+    const sheetXml = strFromU8(files[sheetPath] ?? new Uint8Array());
+    files[sheetPath] = strToU8(sheetXml.replace(/<c r="B2".*?<\/c>/, '<c r="B2" t="e"><v>#N/A</v></c>'));
+
+    expect(await parsePriceSheet(Buffer.from(zipSync(files)), PRODUCTS)).toMatchObject({
+      errors: [{ rowNumber: 2, errorCode: 'unreadableNumber', cellText: '#N/A' }],
     });
   });
 

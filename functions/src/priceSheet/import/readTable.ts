@@ -1,6 +1,7 @@
 import type { ImportFileError, ImportFileErrorCode } from '@petik/domain';
 
 import { findHeader, type SheetCell, type SheetHeader } from './findHeader';
+import { readXlsxSheets } from './readXlsxSheets';
 
 export interface SheetTable {
   kind: 'table';
@@ -20,19 +21,11 @@ export function createFileError(
   return { kind: 'fileRejected', errorCode, rowNumber };
 }
 
-function convertXlsxCell(value: unknown): SheetCell {
-  if (typeof value === 'number' || typeof value === 'string') return value;
-  if (value instanceof Date) return value.toISOString().slice(0, 10);
-  return typeof value === 'boolean' ? String(value) : '';
-}
-
 async function readXlsxTable(bytes: Buffer): Promise<SheetTable | ImportFileError> {
-  const { default: readExcelFile } = await import('read-excel-file/node');
-  const sheets = await readExcelFile(bytes).catch(() => null);
+  const sheets = await readXlsxSheets(bytes);
   if (!sheets) return createFileError('undecodableFile');
 
-  const tables = sheets.flatMap(({ data }): SheetTable[] => {
-    const rows = data.map((row) => row.map(convertXlsxCell));
+  const tables = sheets.flatMap((rows): SheetTable[] => {
     const header = findHeader(rows);
     return header ? [{ kind: 'table', header, rows, isCommaSeparated: false }] : [];
   });
