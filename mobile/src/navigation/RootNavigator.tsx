@@ -7,7 +7,6 @@ import { checkoutScreens } from './routes/checkoutRoutes';
 import { ordersScreens } from './routes/ordersRoutes';
 import { priceSheetScreens } from './routes/priceSheetRoutes';
 import { profileScreens } from './routes/profileRoutes';
-import { quickOrderScreens } from './routes/quickOrderRoutes';
 import { spendingScreens } from './routes/spendingRoutes';
 import { staffBusinessesScreens } from './routes/staffBusinessesRoutes';
 import { staffCatalogScreens } from './routes/staffCatalogRoutes';
@@ -23,7 +22,6 @@ const SCREENS_BY_STATUS = {
     <Stack.Group navigationKey="buyer">
       <Stack.Screen name="Tabs" component={BuyerTabs} options={{ animation: 'fade' }} />
       {catalogScreens}
-      {quickOrderScreens}
       {checkoutScreens}
       {ordersScreens}
       {spendingScreens}

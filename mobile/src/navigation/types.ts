@@ -7,7 +7,6 @@ import type { CheckoutParamList } from './routes/checkoutRoutes';
 import type { OrdersParamList } from './routes/ordersRoutes';
 import type { PriceSheetParamList } from './routes/priceSheetRoutes';
 import type { ProfileParamList } from './routes/profileRoutes';
-import type { QuickOrderParamList } from './routes/quickOrderRoutes';
 import type { SpendingParamList } from './routes/spendingRoutes';
 import type { StaffBusinessesParamList } from './routes/staffBusinessesRoutes';
 import type { StaffCatalogParamList } from './routes/staffCatalogRoutes';
@@ -32,7 +31,6 @@ export type RootStackParamList = {
   OrdersParamList &
   PriceSheetParamList &
   ProfileParamList &
-  QuickOrderParamList &
   SpendingParamList &
   StaffBusinessesParamList &
   StaffCatalogParamList &

@@ -1,5 +1,6 @@
 import type { CartSummary } from '@petik/domain';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 
@@ -39,6 +40,8 @@ export function CartLineList({ summary }: { summary: CartSummary }) {
   const { width } = useWindowDimensions();
   const removeCartLines = useRemoveCartLines();
   const styles = useStyles();
+  // A swipe can start on a button, and must not end by pressing it.
+  const [swipingProductId, setSwipingProductId] = useState<string | null>(null);
   const getPosition = (index: number) => ({
     isFirst: index === 0,
     isLast: index === summary.lines.length - 1,
@@ -48,17 +51,29 @@ export function CartLineList({ summary }: { summary: CartSummary }) {
     <SwipeListView
       data={summary.lines}
       keyExtractor={({ line }) => line.productId}
-      renderItem={({ item, index }) => <CartLineRow evaluatedLine={item} {...getPosition(index)} />}
+      renderItem={({ item, index }) => (
+        <CartLineRow
+          evaluatedLine={item}
+          isSwiping={item.line.productId === swipingProductId}
+          {...getPosition(index)}
+        />
+      )}
       renderHiddenItem={({ index }) => <SwipeBackdrop {...getPosition(index)} />}
       ListFooterComponent={<CartTotals summary={summary} />}
       contentContainerStyle={styles.content}
+      extraData={swipingProductId}
       disableRightSwipe
       disableHiddenLayoutCalculation
       closeOnRowPress={false}
       directionalDistanceChangeThreshold={spacing.md}
       rightOpenValue={-width}
       swipeToOpenPercent={SWIPE_TO_REMOVE_PERCENT}
-      onRowDidOpen={(productId) => removeCartLines([productId])}
+      swipeGestureBegan={setSwipingProductId}
+      onRowDidClose={() => setSwipingProductId(null)}
+      onRowDidOpen={(productId) => {
+        setSwipingProductId(null);
+        removeCartLines([productId]);
+      }}
       {...SWIPE_SPRING}
     />
   );

@@ -10,17 +10,17 @@ import { createThemedStyles, radii, spacing } from '../../theme';
 import { ProductThumbnail } from '../catalog/ProductThumbnail';
 import { QuantityStepper } from '../catalog/QuantityStepper';
 import { Column, Divider, PanelSlice, Row, Text, Touchable } from '../ui';
-import { CartThresholdHint } from './CartThresholdHint';
 import { CartUnitPrice } from './CartUnitPrice';
 import { LineProblemBanner } from './LineProblemBanner';
+import { ThresholdHintBanner } from './ThresholdHintBanner';
 
 /** Below this width, in points at the standard text size, the stepper moves under the name. */
 const MIN_SINGLE_ROW_WIDTH = 360;
 
-type Props = { evaluatedLine: EvaluatedCartLine; isFirst: boolean; isLast: boolean };
+type Props = { evaluatedLine: EvaluatedCartLine; isFirst: boolean; isLast: boolean; isSwiping: boolean };
 
-export function CartLineRow({ evaluatedLine, isFirst, isLast }: Props) {
-  const { line, product, problems, lineTotalSen } = evaluatedLine;
+export function CartLineRow({ evaluatedLine, isFirst, isLast, isSwiping }: Props) {
+  const { line, product, problems, lineTotalSen, thresholdHint } = evaluatedLine;
   const { productId } = line;
   const styles = useStyles();
   const { t, localizeText, formatMoney, formatQty } = useTranslation();
@@ -53,7 +53,12 @@ export function CartLineRow({ evaluatedLine, isFirst, isLast }: Props) {
 
   return (
     <PanelSlice isFirst={isFirst} isLast={isLast} gap="md">
-      <Column role="group" aria-label={name} gap="md" style={isRejected && styles.rejected}>
+      <Column
+        role="group"
+        aria-label={name}
+        gap="md"
+        style={[isRejected && styles.rejected, isSwiping && styles.inert]}
+      >
         <Row>
           <Touchable
             onPress={() => navigation.navigate('ProductDetail', { productId })}
@@ -87,7 +92,14 @@ export function CartLineRow({ evaluatedLine, isFirst, isLast }: Props) {
           .map((problem) => (
             <LineProblemBanner key={problem.kind} evaluatedLine={evaluatedLine} problem={problem} />
           ))}
-        <CartThresholdHint evaluatedLine={evaluatedLine} />
+        {thresholdHint && product && (
+          <ThresholdHintBanner
+            hint={thresholdHint}
+            unit={product.unit}
+            lineTotalSen={lineTotalSen}
+            onApply={() => changeQty(thresholdHint.qty)}
+          />
+        )}
       </Column>
       {!isLast && <Divider />}
     </PanelSlice>
@@ -98,6 +110,7 @@ const REJECTED_BORDER_WIDTH = 2;
 
 const useStyles = createThemedStyles((colors) => ({
   details: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  inert: { pointerEvents: 'none' },
   stepper: { minWidth: 120 },
   rejected: {
     marginHorizontal: -spacing.sm,

@@ -21,8 +21,11 @@ export function createDeviceServices(): DeviceServices {
     watchConnectivity: (listener) =>
       NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
     onForeground(listener) {
+      // iOS also passes through `inactive` for a system dialog, which is not a return from the background.
+      let wasInBackground = AppState.currentState === 'background';
       const subscription = AppState.addEventListener('change', (appState) => {
-        if (appState === 'active') listener();
+        if (appState === 'active' && wasInBackground) listener();
+        if (appState !== 'inactive') wasInBackground = appState === 'background';
       });
       return () => subscription.remove();
     },

@@ -14,6 +14,9 @@ import { selectAuthUser } from '../sessionSlice';
 import { retryConnection } from './retryConnection';
 import { watchUserData } from './watchUserData';
 
+/** Auth checks a restored user with the server, and waits far longer than this when it gets no answer. */
+export const AUTH_RESTORE_TIMEOUT_MS = 8000;
+
 async function startSession(store: AppStore, { storage }: Services, user: AuthUser) {
   store.dispatch(sessionStarted({ user, storedData: await readUserData(storage, user.id) }));
 }
@@ -49,9 +52,15 @@ function watchSession(store: AppStore, services: Services): Unsubscribe {
     watchUser(user);
   }
 
+  const restoreTimer = setTimeout(
+    () => store.dispatch(serverReachabilityChanged(false)),
+    AUTH_RESTORE_TIMEOUT_MS,
+  );
+
   // Each switch reads and removes storage, so they run one at a time.
   let lastSwitch = Promise.resolve();
   const unsubscribeFromAuth = services.auth.watchUser((user) => {
+    clearTimeout(restoreTimer);
     lastSwitch = lastSwitch.then(() => switchUser(user)).catch(services.crashReporter.record);
   });
 
@@ -65,6 +74,7 @@ function watchSession(store: AppStore, services: Services): Unsubscribe {
   });
 
   return () => {
+    clearTimeout(restoreTimer);
     unsubscribeFromAuth();
     unsubscribeFromStore();
     watchUser(null);

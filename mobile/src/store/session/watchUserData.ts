@@ -1,6 +1,7 @@
 import { userSchema, type Role, type User } from '@petik/domain';
 
 import type { Unsubscribe } from '../../services/types';
+import { listenerFailureCleared } from '../catalogSlice';
 import { synchronizeClock } from '../clockSlice';
 import { serverReachabilityChanged } from '../connectivitySlice';
 import type { AppThunk } from '../createStore';
@@ -61,7 +62,12 @@ export const watchUserData =
 
         dispatch(profileReceived(profile));
         void dispatch(synchronizeClock());
-        if (profile && profile.role !== watchedRole) void startRoleListeners(profile.role);
+        if (!profile || profile.role === watchedRole) return;
+
+        const hasRoleChanged = watchedRole !== null;
+        void startRoleListeners(profile.role);
+        // The rules may have refused the previous role's listeners before the new profile arrived.
+        if (hasRoleChanged) dispatch(listenerFailureCleared());
       };
 
     const unsubscribeFromProfile = database.watchDocument(

@@ -1,3 +1,0 @@
-export type QuickOrderParamList = Record<never, never>;
-
-export const quickOrderScreens = <></>;
