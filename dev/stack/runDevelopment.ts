@@ -40,14 +40,23 @@ runUntilShutdown(async () => {
   checkPrograms();
   await checkPortsAreFree(Object.values(PORTS));
 
-  console.log('Starting the Firebase emulators and seeding the shop…');
-  await startBackend({ publicHost, shouldWatch: true });
-  startJobTimer();
-
+  console.log('Starting the Firebase emulators, the seed and Expo…');
   const expoExit = runExpo(
     ['start', '--go', `--port=${PORTS.app}`, isLan ? '--lan' : '--localhost'],
     publicHost,
   );
-  await Promise.race([expoExit, waitForUrl(`${APP_URL}/status`).then(() => printReadyMessage(publicHost))]);
-  return expoExit;
+  const startup = Promise.all([
+    startBackend({ publicHost, shouldWatch: true }),
+    waitForUrl(`${APP_URL}/status`),
+  ]);
+
+  // Expo reads the keyboard, so Ctrl-C arrives as its exit.
+  return Promise.race([
+    expoExit,
+    startup.then(() => {
+      startJobTimer();
+      printReadyMessage(publicHost);
+      return expoExit;
+    }),
+  ]);
 });

@@ -12,7 +12,10 @@ export async function shutDown(exitCode: number, errorMessage?: string): Promise
   if (isShuttingDown) return;
   isShuttingDown = true;
   if (errorMessage) console.error(errorMessage);
-  await Promise.allSettled(stopCallbacks.map((stopCallback) => stopCallback()));
+  // A start that is still under way can register further callbacks meanwhile.
+  while (stopCallbacks.length > 0) {
+    await Promise.allSettled(stopCallbacks.splice(0).map((stopCallback) => stopCallback()));
+  }
   process.exit(exitCode);
 }
 

@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import firebaseConfig from '../../firebase.dev.json';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID, getFunctionsUrl } from '../settings';
+import { checkPortsAreFree } from './checkPrerequisites';
 import { ROOT_DIRECTORY } from './paths';
 import { runProcess } from './runProcess';
 import { shutDown } from './shutdown';
@@ -47,6 +48,9 @@ async function writeConfigForHost(host: string): Promise<string> {
 }
 
 export async function startEmulators(emulatorNames: EmulatorName[], listenHost: string): Promise<void> {
+  const { firestore, hub, logging, eventarc, tasks } = firebaseConfig.emulators;
+  await checkPortsAreFree([firestore.websocketPort, hub.port, logging.port, eventarc.port, tasks.port]);
+
   const configFileName =
     listenHost === LOOPBACK_HOST ? 'firebase.dev.json' : await writeConfigForHost(listenHost);
   const args = [
