@@ -1,3 +1,15 @@
-export type StaffBusinessesParamList = Record<never, never>;
+import { StaffBusinessDetailScreen } from '../../screens/staff/StaffBusinessDetailScreen';
+import { StaffContractProductsScreen } from '../../screens/staff/StaffContractProductsScreen';
+import { Stack } from '../Stack';
 
-export const staffBusinessesScreens = <></>;
+export type StaffBusinessesParamList = {
+  StaffBusinessDetail: { userId: string };
+  StaffContractProducts: { userId: string };
+};
+
+export const staffBusinessesScreens = (
+  <>
+    <Stack.Screen name="StaffBusinessDetail" component={StaffBusinessDetailScreen} />
+    <Stack.Screen name="StaffContractProducts" component={StaffContractProductsScreen} />
+  </>
+);
