@@ -5,3 +5,4 @@ export * from './productEdit';
 export * from './productFields';
 export * from './setupSteps';
 export * from './shopFields';
+export * from './tierMoves';

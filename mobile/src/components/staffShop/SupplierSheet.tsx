@@ -1,0 +1,65 @@
+import { type Supplier, supplierFieldsSchema } from '@petik/domain';
+import { useRef, useState } from 'react';
+
+import { useMutation } from '../../hooks/useMutation';
+import { useTranslation } from '../../i18n';
+import { useServices } from '../../services/ServicesContext';
+import { Button, FormTextField, Sheet, type TextInputHandle, useForm } from '../ui';
+
+interface SupplierFormProps {
+  /** Undefined for a new supplier. */
+  supplier?: Supplier;
+  onClose: () => void;
+}
+
+function SupplierForm({ supplier, onClose }: SupplierFormProps) {
+  const { t } = useTranslation();
+  const { callFunction, createId } = useServices();
+  const originRef = useRef<TextInputHandle>(null);
+  const [supplierId] = useState(() => supplier?.id ?? createId());
+  const { submit, isSubmitting } = useMutation(
+    (fields: Pick<Supplier, 'name' | 'origin'>) => callFunction('saveSupplier', { supplierId, fields }),
+    onClose,
+  );
+  const form = useForm({
+    initialValues: { name: supplier?.name ?? '', origin: supplier?.origin ?? '' },
+    schema: supplierFieldsSchema,
+    onSubmit: (fields) => submit(fields),
+  });
+
+  return (
+    <>
+      <FormTextField
+        form={form}
+        name="name"
+        label={t('staffShop.suppliers.name')}
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => originRef.current?.focus()}
+      />
+      <FormTextField
+        ref={originRef}
+        form={form}
+        name="origin"
+        label={t('common.optionalLabel', { label: t('staffShop.suppliers.origin') })}
+        hint={t('staffShop.suppliers.originHint')}
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={form.submitForm}
+      />
+      <Button label={t('common.actions.save')} isLoading={isSubmitting} onPress={form.submitForm} />
+    </>
+  );
+}
+
+export function SupplierSheet({ isOpen, ...formProps }: SupplierFormProps & { isOpen: boolean }) {
+  const { t } = useTranslation();
+  const title = t(formProps.supplier ? 'staffShop.suppliers.edit' : 'staffShop.suppliers.add');
+
+  return (
+    <Sheet isOpen={isOpen} onClose={formProps.onClose} title={title}>
+      <SupplierForm {...formProps} />
+    </Sheet>
+  );
+}
