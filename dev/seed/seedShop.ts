@@ -26,8 +26,7 @@ export async function seedShop(database: Database, paymentPageUrl: string): Prom
     address: '1 Jalan Contoh, 68100 Batu Caves, Selangor',
     // Shaped like a DuitNow payload; it names no real account.
     duitNowQrPayload:
-      '00020201021126420014A000000615000101060000000210000000000052045499530345858' +
-      '02MY5913PETIK SDN BHD6012KUALA LUMPUR63040000',
+      '00020201021126340014A000000615000101060000000202005204549953034585802MY5913PETIK SDN BHD6012KUALA LUMPUR6304E80B',
     paymentPageUrl,
   });
 
