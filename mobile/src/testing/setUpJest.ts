@@ -10,6 +10,14 @@ jest.mock(
 
 setUpTests();
 
+/** Both come from inside @gorhom/bottom-sheet, whatever the app passes to it. */
+const LIBRARY_WARNINGS = [
+  // It gives Reanimated's hooks dependency arrays, which only the web needs.
+  '[Reanimated] Dependencies should only be used on the web',
+  // The test renderer has no native view handles.
+  "Couldn't find the scrollable node handle id",
+];
+
 let consoleCalls: unknown[][] = [];
 
 beforeEach(() => {
@@ -20,7 +28,9 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  if (consoleCalls.length === 0) return;
-  const messages = consoleCalls.map((values) => values.map(String).join(' '));
+  const messages = consoleCalls
+    .map((values) => values.map(String).join(' '))
+    .filter((message) => !LIBRARY_WARNINGS.some((warning) => message.startsWith(warning)));
+  if (messages.length === 0) return;
   throw new Error(`The test wrote warnings or errors to the console:\n${messages.join('\n')}`);
 });

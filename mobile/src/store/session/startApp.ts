@@ -102,5 +102,8 @@ export async function startApp(store: AppStore, services: Services): Promise<Uns
     startPersistence(store, services),
     watchSession(store, services),
   ];
-  return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+  return () => {
+    for (const unsubscribe of unsubscribes) unsubscribe();
+    store.dispatch(liveQueryApi.util.resetApiState());
+  };
 }

@@ -5,6 +5,8 @@ import { listenerFailureCleared } from '../catalogSlice';
 import { synchronizeClock } from '../clockSlice';
 import { serverReachabilityChanged } from '../connectivitySlice';
 import type { AppThunk } from '../createStore';
+import { selectLocale } from '../preferencesSlice';
+import { updateProfile } from '../profileThunks';
 import { profileReceived, selectProfile } from '../sessionSlice';
 import { createObserver } from './createObserver';
 import { watchBuyerData } from './watchBuyerData';
@@ -26,6 +28,12 @@ const refreshRoleClaim =
     await auth.refreshToken();
   };
 
+/** Pushes use the profile's locale, which differs after a sign-in on a new phone or a change made offline. */
+const uploadLocale = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const locale = selectLocale(getState());
+  if (locale && locale !== selectProfile(getState())?.locale) await dispatch(updateProfile({ locale }));
+};
+
 /** Watches the profile, and all that its role can read. The profile listener also measures reachability. */
 export const watchUserData =
   (userId: string): AppThunk<Unsubscribe> =>
@@ -44,6 +52,7 @@ export const watchUserData =
       watchedRole = role;
       await dispatch(refreshRoleClaim(role)).catch(crashReporter.record);
       if (watchedRole !== role || roleUnsubscribes.length > 0) return;
+      dispatch(uploadLocale()).catch(crashReporter.record);
       const isStaff = role === 'staff';
       roleUnsubscribes = [
         ...dispatch(watchCatalog(isStaff)),
