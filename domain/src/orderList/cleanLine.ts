@@ -1,5 +1,5 @@
 const CIRCLED_OR_KEYCAP_NUMBER = /^\s*(?:[①-⑳]|\d\ufe0f?\u20e3)+/;
-const FRACTION_CHARACTER = /[¼½¾]/g;
+const FRACTION_OR_SUPERSCRIPT = /[¼½¾²³]/g;
 
 const DATE = String.raw`\d{1,4}[/.-]\d{1,2}(?:[/.-]\d{2,4})?`;
 const TIME = String.raw`\d{1,2}[:.]\d{2}(?::\d{2})?(?: ?(?:am|pm|pg|ptg))?`;
@@ -18,7 +18,7 @@ export function cleanLine(line: string): string {
     line
       .replace(CIRCLED_OR_KEYCAP_NUMBER, '')
       // NFKC expands ½ to 1⁄2, which would turn 1½ into 11⁄2.
-      .replace(FRACTION_CHARACTER, ' $&')
+      .replace(FRACTION_OR_SUPERSCRIPT, ' $&')
       .normalize('NFKC')
       .replaceAll('⁄', '/')
       .replace(/\s+/g, ' ')

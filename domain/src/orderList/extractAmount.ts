@@ -7,7 +7,8 @@ export interface ListAmount {
   unit: ListUnit | null;
 }
 
-const PRICE = /(?:\brm|\$|@) ?\d[\d.,]*|\d[\d.,]* ?(?:rm\b|ringgit|sen\b|令吉|块|塊)/g;
+/** A price, a grade (`#2`) or a percentage. */
+const OTHER_NUMBER = /(?:\brm|[$@#]) ?\d[\d.,]*|\d[\d.,]{0,9} ?(?:rm\b|ringgit|sen\b|[%块塊]|令吉)/g;
 /** Only beside a digit: elsewhere `x` is Malay chat shorthand for "not". */
 const MULTIPLICATION_SIGN = /(?<![a-z])x(?= ?\d)|(?<=\d)x(?![a-z])/g;
 const NUMBER = String.raw`\d+ \d/\d+|\.?\d+(?:[.,/]\d+)*`;
@@ -35,15 +36,15 @@ function parseAmount([, numberText = '', unitWord = '', trailingHalf]: RegExpMat
 
 /**
  * Separates an item's amount from its other words. `amount` is null unless the text has exactly one number
- * and no price, so a range such as `3-4kg` gives none.
+ * and that is a quantity, so a range such as `3-4kg` gives none.
  */
 export function extractAmount(itemText: string): { amount: ListAmount | null; remainingText: string } {
   const text = replaceNumberWords(itemText.toLowerCase()).replace(MULTIPLICATION_SIGN, ' ');
-  const textWithoutPrices = text.replace(PRICE, ' ');
-  const [firstMatch, secondMatch] = textWithoutPrices.matchAll(AMOUNT);
-  const isCertain = firstMatch !== undefined && secondMatch === undefined && textWithoutPrices === text;
+  const qtyText = text.replace(OTHER_NUMBER, ' ');
+  const [firstMatch, secondMatch] = qtyText.matchAll(AMOUNT);
+  const isCertain = firstMatch !== undefined && secondMatch === undefined && qtyText === text;
   return {
     amount: isCertain ? parseAmount(firstMatch) : null,
-    remainingText: textWithoutPrices.replace(AMOUNT, ' '),
+    remainingText: qtyText.replace(AMOUNT, ' '),
   };
 }

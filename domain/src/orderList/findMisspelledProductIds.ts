@@ -15,8 +15,11 @@ function getConsonants(word: string): string {
 /** Another first letter (`ayam merah`, `bayam merah`) or consonant in a short word (`salam`, `salad`) is another word. */
 function isPlausibleTypo(name: string, nameKey: string): boolean {
   const shortWords = name.split(' ').filter((word) => word.length <= MAX_SHORT_WORD_LENGTH);
+  const hasStrayLetter = shortWords.some((word) => word.length === 1);
   return (
-    name[0] === nameKey[0] && shortWords.every((word) => getConsonants(nameKey).includes(getConsonants(word)))
+    name[0] === nameKey[0] &&
+    !hasStrayLetter &&
+    shortWords.every((word) => getConsonants(nameKey).includes(getConsonants(word)))
   );
 }
 

@@ -7,7 +7,7 @@ const CHINESE_FILLER_WORDS = '谢谢 謝謝 麻烦 麻煩 给我 給我 我要 �
 const DOUBT_WORDS = 'no not dont don cancel cancelled remove except without instead if or';
 const MALAY_DOUBT_WORDS =
   'tak tidak takde tiada xnak xmau taknak jangan jgn bukan batal kecuali ganti tukar kalau atau';
-const DOUBT_SIGNS = '不 别 別 没 沒 取消 换 換 或 如果 ~ \\? < > ❌ 🚫';
+const DOUBT_SIGNS = '不 别 別 没 沒 取消 换 換 或 如果 ~ \\? < > ❌ ❎ ✖ ☒ 🚫';
 
 function joinAlternatives(...wordLists: string[]): string {
   return wordLists.join(' ').replaceAll(' ', '|');

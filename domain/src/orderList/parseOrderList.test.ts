@@ -79,6 +79,8 @@ describe('an uncertain quantity', () => {
     ['4. tomato', 'tomato'],
     ['④tomato', 'tomato'],
     ['tomato 0kg', 'tomato'],
+    ['tomato #2', 'tomato'],
+    ['tomato 2²', 'tomato'],
     ['tomato 1.2kg', 'tomato'],
     ['tomato 1,000', 'tomato'],
     ['tomato .5kg', 'tomato'],
@@ -122,9 +124,12 @@ describe('an uncertain product', () => {
     expect(parsedLine?.candidateProductIds[0]).toBe(candidateProductId);
   });
 
-  it.each(['ayam merah 2', 'daun salam 1', 'salak 2kg'])('does not take %j as a typo', (line) => {
-    expect(parseList(line)[0]?.productId).toBeUndefined();
-  });
+  it.each(['ayam merah 2', 'daun salam 1', 'salak 2kg', 'tomato 2 t'])(
+    'does not take %j as a typo',
+    (line) => {
+      expect(parseList(line)[0]?.productId).toBeUndefined();
+    },
+  );
 
   it('applies a negation to every item on its line', () => {
     expect(parseList('jangan hantar timun 2kg, tomato 1kg')).toMatchObject([
