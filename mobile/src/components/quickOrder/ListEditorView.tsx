@@ -1,6 +1,5 @@
 import { MAX_LIST_LENGTH, MAX_LIST_LINE_COUNT, type SearchIndex, validateOrderListText } from '@petik/domain';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import { useState } from 'react';
 
 import { usePersistedValue } from '../../hooks/usePersistedValue';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
@@ -11,6 +10,8 @@ import { Button, Panel, Row, SectionHeading, showToast, Text, TextField } from '
 import { QuickOrderFrame } from './QuickOrderFrame';
 
 const FIELD_HEIGHT = 200;
+/** A longer list scrolls inside the field, which keeps its error in view. */
+const VISIBLE_LINE_COUNT = 8;
 
 export function ListEditorView({
   onSubmit,
@@ -21,18 +22,18 @@ export function ListEditorView({
   const { getClipboardText } = useServices();
   const searchIndex = useSearchIndex();
   const [listText, setListText] = usePersistedValue(orderListTextValue);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
 
   const problem = validateOrderListText(listText);
   const messageByProblem = {
-    empty: hasSubmitted ? t('quickOrder.editor.empty') : undefined,
+    empty: t('quickOrder.editor.empty'),
     tooManyLines: t('quickOrder.editor.tooManyLines', { limit: formatNumber(MAX_LIST_LINE_COUNT) }),
     tooManyCharacters: t('quickOrder.editor.tooManyCharacters', { limit: formatNumber(MAX_LIST_LENGTH) }),
   };
 
   function submitList(text: string) {
-    setHasSubmitted(true);
-    if (searchIndex && validateOrderListText(text) === null) onSubmit(text, searchIndex);
+    const textProblem = validateOrderListText(text);
+    if (textProblem) showToast({ tone: 'error', message: messageByProblem[textProblem] });
+    else if (searchIndex) onSubmit(text, searchIndex);
   }
 
   /** Text that is already in the field stays, and the buyer sees both before the review. */
@@ -50,7 +51,6 @@ export function ListEditorView({
 
   function clearList() {
     setListText('');
-    setHasSubmitted(false);
     showToast({
       message: t('quickOrder.editor.cleared'),
       action: { label: t('common.actions.undo'), onPress: () => setListText(listText) },
@@ -87,8 +87,9 @@ export function ListEditorView({
           placeholder={t('quickOrder.editor.placeholder')}
           value={listText}
           onChangeText={setListText}
-          error={problem === null ? undefined : messageByProblem[problem]}
+          error={problem === null || problem === 'empty' ? undefined : messageByProblem[problem]}
           multiline
+          numberOfLines={VISIBLE_LINE_COUNT}
           minHeight={FIELD_HEIGHT}
           autoCapitalize="none"
           autoCorrect={false}

@@ -17,7 +17,7 @@ interface ListReviewRowProps {
 }
 
 export function ListReviewRow({ row, onEdit, onChooseProduct, onSearch }: ListReviewRowProps) {
-  const { t, localizeText } = useTranslation();
+  const { t } = useTranslation();
   const { line } = row.entry;
   const text = line.sourceText;
   const skipLine = () => onEdit({ isSkipped: true });
@@ -42,8 +42,8 @@ export function ListReviewRow({ row, onEdit, onChooseProduct, onSearch }: ListRe
       <Button
         variant="link"
         size="small"
-        label={t('common.actions.undo')}
-        aria-label={t('quickOrder.review.restore', { text })}
+        label={t('quickOrder.review.restore')}
+        aria-label={t('quickOrder.review.restoreLine', { text })}
         onPress={() => onEdit({ isSkipped: false })}
       />
     );
@@ -52,10 +52,7 @@ export function ListReviewRow({ row, onEdit, onChooseProduct, onSearch }: ListRe
 
   const { product, plan } = row;
   const summary = (
-    <Touchable
-      aria-label={t('quickOrder.review.changeProduct', { name: localizeText(product.names), text })}
-      onPress={onSearch}
-    >
+    <Touchable accessibilityHint={t('quickOrder.review.changeProduct')} onPress={onSearch}>
       <ProductSummary product={product} caption={t('quickOrder.quoted', { text })} price={plan} />
     </Touchable>
   );

@@ -1,6 +1,5 @@
 import type { ParsedListLine } from '@petik/domain';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import Search from 'lucide-react-native/icons/search';
 
 import { useTranslation } from '../../i18n';
 import { selectProductsById, useAppSelector } from '../../store';
@@ -31,12 +30,12 @@ export function ProductQuestion({ line, onChoose, onSearch, onSkip }: ProductQue
         tone="warning"
         icon={CircleQuestionMark}
         message={t(getQuestionKey(candidates.length), { text: line.sourceText })}
+        action={{ label: t('common.actions.search'), onPress: onSearch }}
       />
       <Row isWrapping>
         {candidates.map((product, index) => (
           <Chip key={product.id} label={labels[index] ?? ''} onPress={() => onChoose(product.id)} />
         ))}
-        <Chip icon={Search} label={t('common.actions.search')} onPress={onSearch} />
         <Chip label={t('quickOrder.review.skip')} onPress={onSkip} />
       </Row>
     </Column>

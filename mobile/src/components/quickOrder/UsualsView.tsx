@@ -19,7 +19,7 @@ function UsualsPlaceholder({ status, retry }: ReturnType<typeof useOrderGuide>) 
   const { t } = useTranslation();
   const openTab = useOpenTab();
 
-  if (status === 'loading') return <SkeletonList rowCount={7} hasThumbnails />;
+  if (status === 'loading') return <SkeletonList rowCount={5} hasThumbnails />;
   if (status === 'error') return <ErrorState onRetry={retry} />;
   if (status === 'offline') {
     return (

@@ -21,7 +21,7 @@ export function QuickOrderScreen() {
     return (
       <QuickOrderFrame>
         {catalogStatus === 'loading' ? (
-          <SkeletonList rowCount={7} hasThumbnails />
+          <SkeletonList rowCount={5} hasThumbnails />
         ) : (
           <LoadFailure status={catalogStatus} />
         )}
