@@ -1,3 +1,7 @@
+import { useAppSelector } from '../store';
+import { selectChangedCount } from '../store/priceSheet/draftSelectors';
+
+/** Counts the products in the unpublished draft. */
 export function useStaffPricesBadgeCount(): number {
-  return 0;
+  return useAppSelector(selectChangedCount);
 }
