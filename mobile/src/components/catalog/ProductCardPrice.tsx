@@ -5,7 +5,7 @@ import { spacing } from '../../theme';
 import { Row, Text } from '../ui';
 import { ChangeHighlight } from './ChangeHighlight';
 
-const wrappingRowStyle = { columnGap: spacing.xs, rowGap: 0 };
+const wrappingRowStyle = { columnGap: spacing.xs + spacing.xxs, rowGap: 0 };
 
 /** Shows the price of the quantity in the cart, or else of the quantity that a first tap adds. */
 export function ProductCardPrice({ product, cartQty }: { product: Product; cartQty: number }) {

@@ -50,10 +50,17 @@ interface ProductGridProps {
   header?: ReactElement;
   /** Keeps the visible rows still when rows are inserted above them. Off for results that are replaced whole. */
   keepsPosition?: boolean;
+  bottomInset?: number;
   ref?: Ref<ProductGridHandle>;
 }
 
-export function ProductGrid({ sections, header, keepsPosition = true, ref }: ProductGridProps) {
+export function ProductGrid({
+  sections,
+  header,
+  keepsPosition = true,
+  bottomInset = 0,
+  ref,
+}: ProductGridProps) {
   return (
     <FlashList
       ref={ref}
@@ -61,6 +68,7 @@ export function ProductGrid({ sections, header, keepsPosition = true, ref }: Pro
       renderItem={renderGridRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
+      contentContainerStyle={{ paddingBottom: bottomInset }}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={{ disabled: !keepsPosition }}
       keyboardShouldPersistTaps="handled"

@@ -35,37 +35,42 @@ export function Banner({ message, title, tone = 'neutral', icon, detail, action,
   const styles = useStyles();
   const { colors } = useTheme();
   const { background, text } = tones[tone];
+  const isActionBelow = title !== undefined;
+  const actionButton = action && (
+    <Touchable
+      onPress={action.onPress}
+      aria-label={action['aria-label']}
+      hitSlop={(sizes.touchTarget - ACTION_HEIGHT) / 2}
+      style={[styles.action, isActionBelow ? styles.below : styles.trailing]}
+    >
+      <Text variant="label" color={text} align="center">
+        {action.label}
+      </Text>
+    </Touchable>
+  );
 
   return (
     <Row style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon icon={icon ?? defaultIconByTone[tone]} color={text} />
-      <Column isFlexible accessible role={tone === 'danger' ? 'alert' : 'status'}>
-        {title !== undefined && (
-          <Text variant="bodyBold" color={text}>
-            {title}
+      <Column isFlexible gap="sm">
+        <Column accessible role={tone === 'danger' ? 'alert' : 'status'}>
+          {title !== undefined && (
+            <Text variant="bodyBold" color={text}>
+              {title}
+            </Text>
+          )}
+          <Text variant={title === undefined ? 'label' : 'caption'} color={text}>
+            {message}
           </Text>
-        )}
-        <Text variant={title === undefined ? 'label' : 'caption'} color={text}>
-          {message}
-        </Text>
+        </Column>
+        {isActionBelow && actionButton}
       </Column>
       {detail !== undefined && (
         <Text variant="captionBold" color={text} align="right" style={styles.trailing}>
           {detail}
         </Text>
       )}
-      {action && (
-        <Touchable
-          onPress={action.onPress}
-          aria-label={action['aria-label']}
-          hitSlop={(sizes.touchTarget - ACTION_HEIGHT) / 2}
-          style={[styles.trailing, styles.action]}
-        >
-          <Text variant="label" color={text} align="center">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!isActionBelow && actionButton}
     </Row>
   );
 }
@@ -77,6 +82,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.sm + spacing.xxs,
     borderRadius: radii.field,
   },
+  below: { alignSelf: 'flex-start' },
   trailing: { maxWidth: '42%' },
   action: {
     justifyContent: 'center',

@@ -36,7 +36,8 @@ export function BareTextInput({ style, ...inputProps }: BareTextInputProps) {
 const useStyles = createThemedStyles((colors) => ({
   input: {
     minWidth: 0,
-    padding: 0,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
     outlineWidth: 0,
     outlineStyle: 'solid',
     fontFamily: fontFamilyByWeight[typography.large.fontWeight],

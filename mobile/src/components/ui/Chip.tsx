@@ -43,7 +43,9 @@ export function Chip({
       hitSlop={CONTROL_HIT_SLOP}
       style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}
     >
-      {picture !== undefined && <Image source={picture} alt="" aria-hidden style={styles.picture} />}
+      {picture !== undefined && (
+        <Image source={picture} accessibilityLabel="" aria-hidden style={styles.picture} />
+      )}
       {icon && <Icon icon={icon} color={color} />}
       <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
         {count === undefined ? label : `${label} ${count}`}

@@ -49,8 +49,8 @@ export function EmptyState({
           { width: diameter, height: diameter, backgroundColor: colors[tones[tone].background] },
         ]}
       >
-        <Image source={cutouts[art[0]]} alt="" style={styles.backPicture} />
-        <Image source={cutouts[art[1]]} alt="" style={styles.frontPicture} />
+        <Image source={cutouts[art[0]]} accessibilityLabel="" style={styles.backPicture} />
+        <Image source={cutouts[art[1]]} accessibilityLabel="" style={styles.frontPicture} />
       </View>
       <Column gap="sm">
         <Text role="heading" variant="title" align="center">

@@ -30,7 +30,7 @@ export function IconButton({
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={count > 0 ? `${label}, ${count}` : label}
       onPress={onPress}
       disabled={isDisabled}
       hitSlop={CONTROL_HIT_SLOP}

@@ -24,6 +24,8 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** `fixed` is for a child that scrolls by itself, such as a FlashList. */
   body?: 'scroll' | 'fixed';
+  /** A `fixed` body extends under the home bar, and its list adds the inset to its own content. */
+  isEdgeToEdge?: boolean;
   /** `panel` is one padded surface without panels, for short forms. */
   surface?: 'canvas' | 'panel';
   onScroll?: (offsetY: number) => void;
@@ -35,6 +37,7 @@ export function Screen({
   banner,
   footer,
   body = 'scroll',
+  isEdgeToEdge = false,
   surface = 'canvas',
   onScroll,
   children,
@@ -74,7 +77,9 @@ export function Screen({
     return (
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles[surface]}>
         {top}
-        <View style={[bodyStyle, styles.flexible, !footer && { paddingBottom: bottomInset }]}>
+        <View
+          style={[bodyStyle, styles.flexible, !footer && !isEdgeToEdge && { paddingBottom: bottomInset }]}
+        >
           {children}
         </View>
         {bottom}

@@ -1,28 +1,17 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
-import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTranslation } from '../../i18n';
 import { durationsMs, spacing } from '../../theme';
-import { IconButton } from './IconButton';
+import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
-import { Column, Row } from './Stack';
-import { Text } from './Text';
 
 const ANIMATION_CONFIG = { duration: durationsMs.transition };
 
 export const IsInSheetContext = createContext(false);
 
-export interface SheetProps {
+export interface SheetProps extends SheetContentProps {
   isOpen: boolean;
-  /** Must set `isOpen` to false. Called for the Close button, the backdrop, a drag and Android back. */
-  onClose: () => void;
-  title: string;
-  subtitle?: string;
-  /** Rendered in a portal, so it sees the app's providers but not a context of the screen. */
-  children?: ReactNode;
-  footer?: ReactNode;
 }
 
 /** Each opening mounts the content afresh. While closing, the sheet keeps its last content. */
@@ -39,9 +28,17 @@ export function Sheet(props: SheetProps) {
 }
 
 function PresentedSheet({ isOpen, onClose, title, subtitle, children, footer }: SheetProps) {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  // The library calls the handlers that it had when an animation began, so they read the current state from here.
+  const closeWhileOpenRef = useRef<(() => void) | null>(null);
+
+  useLayoutEffect(() => {
+    closeWhileOpenRef.current = isOpen ? onClose : null;
+    return () => {
+      closeWhileOpenRef.current = null;
+    };
+  }, [isOpen, onClose]);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -61,9 +58,9 @@ function PresentedSheet({ isOpen, onClose, title, subtitle, children, footer }: 
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={isOpen ? onClose : undefined}
+      onDismiss={() => closeWhileOpenRef.current?.()}
       // The library ignores a dismissal that arrives before its first layout.
-      onChange={(index) => index >= 0 && !isOpen && modalRef.current?.dismiss()}
+      onChange={(index) => index >= 0 && !closeWhileOpenRef.current && modalRef.current?.dismiss()}
       stackBehavior="push"
       topInset={insets.top + spacing.xl}
       keyboardBlurBehavior="restore"
@@ -76,35 +73,20 @@ function PresentedSheet({ isOpen, onClose, title, subtitle, children, footer }: 
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Column
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          aria-hidden={!isOpen}
-          onAccessibilityEscape={onClose}
-          gap="lg"
-          style={{
-            paddingHorizontal: spacing.lg,
-            paddingBottom: insets.bottom + spacing.lg,
-            pointerEvents: isOpen ? 'auto' : 'none',
-          }}
-        >
-          <Row gap="md">
-            <Column isFlexible gap="xxs">
-              <Text role="heading" variant="section">
-                {title}
-              </Text>
-              {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
-            </Column>
-            <IconButton icon={X} label={t('common.actions.close')} onPress={onClose} />
-          </Row>
-          <IsInSheetContext value>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        aria-hidden={!isOpen}
+        onAccessibilityEscape={onClose}
+        style={{ flex: 1, pointerEvents: isOpen ? 'auto' : 'none' }}
+      >
+        <IsInSheetContext value>
+          <SheetContent title={title} subtitle={subtitle} onClose={onClose} footer={footer}>
             {children}
-            {footer ? <Column gap="sm">{footer}</Column> : null}
-          </IsInSheetContext>
-        </Column>
-      </BottomSheetScrollView>
+          </SheetContent>
+        </IsInSheetContext>
+      </View>
     </BottomSheetModal>
   );
 }

@@ -46,10 +46,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             onPress={selectTab}
             style={styles.tab}
           >
-            <View>
-              {tabBarIcon?.({ focused: isFocused, color: '', size: iconSizes.xl })}
-              <CountBadge count={count} style={styles.count} />
-            </View>
+            {tabBarIcon?.({ focused: isFocused, color: '', size: iconSizes.xl })}
             <Text
               variant="badge"
               color={isFocused ? 'successText' : 'textSecondary'}
@@ -59,6 +56,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             >
               {title}
             </Text>
+            <CountBadge count={count} style={styles.count} />
           </Touchable>
         );
       })}
@@ -83,5 +81,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
-  count: { position: 'absolute', top: -spacing.xs, left: spacing.lg },
+  count: { position: 'absolute', top: spacing.xs, left: '50%', marginLeft: spacing.xs },
 }));

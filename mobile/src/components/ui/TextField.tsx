@@ -98,6 +98,6 @@ export function TextField({
 
 const styles = StyleSheet.create({
   input: { flex: 1, alignSelf: 'stretch' },
-  multiline: { paddingTop: spacing.md, paddingBottom: spacing.md, textAlignVertical: 'top' },
+  multiline: { paddingVertical: spacing.md, textAlignVertical: 'top' },
   trailing: { marginRight: -spacing.sm },
 });

@@ -31,7 +31,7 @@ export function Thumbnail({ uri, size = 'small', isDimmed, style }: ThumbnailPro
       {uri !== null && (
         <Image
           source={{ uri }}
-          alt=""
+          accessibilityLabel=""
           recyclingKey={uri}
           cachePolicy="memory-disk"
           transition={durationsMs.transition}

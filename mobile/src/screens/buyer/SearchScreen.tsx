@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LoadFailure } from '../../components/app/LoadFailure';
 import { OfflineBanner } from '../../components/app/OfflineBanner';
 import {
@@ -26,6 +27,7 @@ import { selectCatalogStatus, useAppSelector } from '../../store';
 export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
   const { opensFilterSheet = false, categoryId = null } = route.params ?? {};
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const status = useAppSelector(selectCatalogStatus);
   const { listing, refreshListing } = useProductListing();
   const { recordSearch } = useRecentSearches();
@@ -85,6 +87,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
           ) : undefined
         }
         keepsPosition={false}
+        bottomInset={insets.bottom}
       />
     );
   }
@@ -92,6 +95,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
   return (
     <Screen
       body="fixed"
+      isEdgeToEdge
       headerContent={
         <SearchHeader
           queryText={queryText}

@@ -43,7 +43,7 @@ export function PhotoPager({
           <Image
             source={{ uri: resolveImageUrl(imageUrl, 'gallery') }}
             placeholder={{ uri: resolveImageUrl(imageUrl, 'grid') }}
-            alt=""
+            accessibilityLabel=""
             contentFit={contentFit}
             placeholderContentFit={contentFit}
             cachePolicy="memory-disk"

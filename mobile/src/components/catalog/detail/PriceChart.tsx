@@ -6,7 +6,7 @@ import { typography } from '../../../constants/typography';
 import { useTranslation } from '../../../i18n';
 import { spacing, useTheme } from '../../../theme';
 
-export const PRICE_CHART_HEIGHT = 150;
+export const PRICE_CHART_HEIGHT = 170;
 /** Keeps a small change from filling the whole height, and gives a constant price a range. */
 const AXIS_MARGIN_RATIO = 0.05;
 

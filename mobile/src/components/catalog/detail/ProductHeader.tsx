@@ -7,7 +7,7 @@ import { useMutation } from '../../../hooks/useMutation';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { selectIsFavorite, setFavorite, useAppDispatch, useAppSelector } from '../../../store';
-import { createThemedStyles, opacities, radii, shadows, spacing } from '../../../theme';
+import { createThemedStyles, radii, shadows, spacing } from '../../../theme';
 import { IconButton, Row, Text } from '../../ui';
 
 /** Floats over the gallery, and becomes a solid bar with the name once the gallery has scrolled away. */
@@ -60,7 +60,8 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: shadows.floating,
     pointerEvents: 'auto',
   },
-  statusBarScrim: { backgroundColor: colors.panel, opacity: opacities.disabled },
+  // Keeps the status bar legible over any photo.
+  statusBarScrim: { backgroundImage: `linear-gradient(${colors.panel}CC, ${colors.panel}00)` },
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, pointerEvents: 'box-none' },
   title: { flex: 1 },
 }));

@@ -5,6 +5,7 @@ import { useBuyerTerms } from '../../../hooks/useBuyerTerms';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { selectBusinessProfile, useAppSelector } from '../../../store';
+import { ThresholdHintBanner } from '../../cart/ThresholdHintBanner';
 import { Banner } from '../../ui';
 import { isSoldOut } from '../productListing';
 
@@ -16,7 +17,7 @@ interface TierBannerProps {
 
 /** Says how to pay less: the way to qualify, the next threshold, or else the saving already made. */
 export function TierBanner({ product, qty, onChangeQty }: TierBannerProps) {
-  const { t, formatMoney, formatNumber, formatQty, formatUnitPrice } = useTranslation();
+  const { t, formatMoney, formatQty } = useTranslation();
   const navigation = useAppNavigation();
   const businessStatus = useAppSelector(selectBusinessProfile)?.status;
   const line = { product, qty, ...useBuyerTerms(product.id) };
@@ -32,27 +33,19 @@ export function TierBanner({ product, qty, onChangeQty }: TierBannerProps) {
     return <Banner icon={Store} message={t('catalog.tiers.applyMessage')} action={action} />;
   }
 
+  const { lineTotalSen } = calculateLinePrice(line);
   const hint = findThresholdHint(line);
-  if (hint) {
-    const hintQty = formatQty(hint.qty, product.unit);
-    const message = hint.costsNoMore
-      ? t('catalog.tiers.costsLess', { qty: hintQty, amount: formatMoney(hint.lineTotalSen) })
-      : t('catalog.tiers.nextTier', {
-          qty: hintQty,
-          price: formatUnitPrice(hint.unitPriceSen, product.unit),
-        });
-    const action = {
-      label: t('catalog.tiers.useQty', { qty: formatNumber(hint.qty) }),
-      onPress: () => onChangeQty(hint.qty),
-    };
-    return <Banner tone="accent" message={message} action={action} />;
-  }
+  if (hint)
+    return (
+      <ThresholdHintBanner
+        hint={hint}
+        unit={product.unit}
+        lineTotalSen={lineTotalSen}
+        onApply={() => onChangeQty(hint.qty)}
+      />
+    );
 
-  const savingSen = calculateSavingSen({
-    qty,
-    retailPriceSen: product.retailPriceSen,
-    ...calculateLinePrice(line),
-  });
+  const savingSen = calculateSavingSen({ qty, retailPriceSen: product.retailPriceSen, lineTotalSen });
   if (savingSen <= 0) return null;
   return (
     <Banner
