@@ -5,6 +5,7 @@ import Package from 'lucide-react-native/icons/package';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Tags from 'lucide-react-native/icons/tags';
 
+import { useFirstSetup } from '../components/staffShop/useFirstSetup';
 import { createTabIcon, TabBar } from '../components/ui';
 import { useStaffBusinessesBadgeCount } from '../hooks/useStaffBusinessesBadgeCount';
 import { useStaffOrdersBadgeCount } from '../hooks/useStaffOrdersBadgeCount';
@@ -32,6 +33,7 @@ export function StaffTabs() {
   const ordersBadgeCount = useStaffOrdersBadgeCount();
   const pricesBadgeCount = useStaffPricesBadgeCount();
   const businessesBadgeCount = useStaffBusinessesBadgeCount();
+  useFirstSetup();
 
   return (
     <Tab.Navigator
