@@ -141,7 +141,7 @@ describe('the list review', () => {
   it('leaves the order note alone when remarks are switched off', async () => {
     const { user, store } = await pasteList('timun 5kg (yg kecil)');
 
-    await fireEvent(screen.getByRole('switch'), 'valueChange', false);
+    await fireEvent(screen.getByLabelText('Add remarks to the order note'), 'valueChange', false);
     await user.press(getButton(/Add 1 item/));
 
     expect(checkoutNoteValue.select(store.getState())).toBe('');
