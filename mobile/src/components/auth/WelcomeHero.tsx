@@ -65,7 +65,7 @@ export function WelcomeHero() {
             <Image
               key={x}
               source={cutouts[name]}
-              alt=""
+              accessibilityLabel=""
               style={{
                 position: 'absolute',
                 left: toPercent((ART_WIDTH - size) / 2 + x, ART_WIDTH),

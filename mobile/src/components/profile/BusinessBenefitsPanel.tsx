@@ -19,7 +19,7 @@ export function BusinessBenefitsPanel() {
         <Text role="heading" variant="title" color="onBrand" style={styles.flexible}>
           {t('profile.business.pitch')}
         </Text>
-        <Image source={cutouts.tomato} alt="" style={styles.picture} />
+        <Image source={cutouts.tomato} accessibilityLabel="" style={styles.picture} />
       </Row>
       {BENEFIT_KEYS.map((benefitKey) => (
         <Row key={benefitKey}>

@@ -5,7 +5,7 @@ import { useTranslation } from '../../i18n';
 import type { Tone } from '../../theme';
 import { Badge, ListRow } from '../ui';
 
-export const TONE_BY_BUSINESS_STATUS: Record<BusinessStatus, Tone> = {
+const TONE_BY_BUSINESS_STATUS: Record<BusinessStatus, Tone> = {
   pending: 'warning',
   approved: 'success',
   rejected: 'danger',

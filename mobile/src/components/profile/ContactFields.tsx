@@ -26,7 +26,6 @@ export function ContactFields<Values extends ContactDetails>({ form }: { form: F
         name="phone"
         label={t('profile.phone')}
         hint={t('profile.phoneHint')}
-        placeholder="012-345 6789"
         keyboardType="phone-pad"
         autoComplete="tel"
         returnKeyType="done"

@@ -1,20 +1,14 @@
 import { formatPhoneNumber, type User } from '@petik/domain';
-import { Image } from 'expo-image';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { View } from 'react-native';
 
-import { cutouts } from '../../constants/cutouts';
 import { useTranslation } from '../../i18n';
 import { selectAuthUser, useAppSelector } from '../../store';
-import { createThemedStyles, radii, spacing } from '../../theme';
 import { Badge, Column, IconButton, Panel, Row, Text } from '../ui';
+import { AccountPicture } from './AccountPicture';
 import { EditContactSheet } from './EditContactSheet';
 
-const AVATAR_DIAMETER = 72;
-
 export function IdentityPanel({ profile }: { profile: User }) {
-  const styles = useStyles();
   const { t } = useTranslation();
   const email = useAppSelector(selectAuthUser)?.email;
   const [isEditing, setIsEditing] = useState(false);
@@ -23,10 +17,8 @@ export function IdentityPanel({ profile }: { profile: User }) {
   return (
     <Panel>
       <Row gap="md">
-        <View aria-hidden style={styles.avatar}>
-          <Image source={cutouts[isBusiness ? 'carrot' : 'siew-pak-choy']} alt="" style={styles.picture} />
-        </View>
-        <Column isFlexible gap="xxs">
+        <AccountPicture accountRole={profile.role} />
+        <Column isFlexible gap="xs">
           <Text variant="section">{profile.name}</Text>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {email}
@@ -34,7 +26,7 @@ export function IdentityPanel({ profile }: { profile: User }) {
           <Text variant="caption" color="textSecondary">
             {formatPhoneNumber(profile.phone)}
           </Text>
-          <Row style={styles.badgeRow}>
+          <Row>
             <Badge
               tone={isBusiness ? 'accent' : 'success'}
               label={t(isBusiness ? 'profile.role.business' : 'profile.role.consumer')}
@@ -47,15 +39,3 @@ export function IdentityPanel({ profile }: { profile: User }) {
     </Panel>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  avatar: {
-    width: AVATAR_DIAMETER,
-    height: AVATAR_DIAMETER,
-    padding: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.successBackground,
-  },
-  picture: { flex: 1 },
-  badgeRow: { marginTop: spacing.xs },
-}));

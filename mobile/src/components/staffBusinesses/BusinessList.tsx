@@ -1,13 +1,24 @@
 import type { BusinessProfile, BusinessStatus } from '@petik/domain';
 import { FlashList } from '@shopify/flash-list';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Store from 'lucide-react-native/icons/store';
 
 import { useLiveCollection } from '../../hooks/useLiveQuery';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/hooks';
 import { createBusinessesQuery } from '../../store/businessQueries';
-import { TONE_BY_BUSINESS_STATUS } from '../profile/BusinessSummary';
-import { EmptyState, ErrorState, ListRow, PanelSlice, SkeletonList } from '../ui';
+import {
+  Column,
+  EmptyState,
+  ErrorState,
+  Icon,
+  IconCircle,
+  PanelSlice,
+  Row,
+  SkeletonList,
+  Text,
+  Touchable,
+} from '../ui';
 
 /** The longest wait comes first in the queue, and the latest decision first among the rejected. */
 const COMPARATOR_BY_STATUS: Record<
@@ -23,22 +34,30 @@ function matchesQuery({ companyName, regNo }: BusinessProfile, query: string): b
   return `${companyName} ${regNo}`.toLowerCase().includes(query.trim().toLowerCase());
 }
 
-function BusinessRow({ business }: { business: BusinessProfile }) {
+function BusinessCard({ business }: { business: BusinessProfile }) {
   const { t, formatDate } = useTranslation();
   const navigation = useAppNavigation();
-  const { userId, companyName, regNo, status, appliedAt, reviewedAt } = business;
+  const { userId, companyName, regNo, appliedAt, reviewedAt } = business;
   const dateText = t(reviewedAt === null ? 'staffBusinesses.appliedOn' : 'staffBusinesses.reviewedOn', {
     date: formatDate(reviewedAt ?? appliedAt, 'dayMonthYear'),
   });
 
   return (
-    <ListRow
-      icon={Store}
-      tone={TONE_BY_BUSINESS_STATUS[status]}
-      title={companyName}
-      subtitle={`${regNo}\n${dateText}`}
-      onPress={() => navigation.navigate('StaffBusinessDetail', { userId })}
-    />
+    <Touchable onPress={() => navigation.navigate('StaffBusinessDetail', { userId })}>
+      <PanelSlice isFirst isLast>
+        <Row gap="md">
+          <IconCircle icon={Store} tone="accent" isLarge />
+          <Column isFlexible gap="xxs">
+            <Text variant="largeBold">{companyName}</Text>
+            <Text>{regNo}</Text>
+            <Text variant="caption" color="textSecondary">
+              {dateText}
+            </Text>
+          </Column>
+          <Icon icon={ChevronRight} color="textSecondary" />
+        </Row>
+      </PanelSlice>
+    </Touchable>
   );
 }
 
@@ -72,7 +91,7 @@ export function BusinessList({ status, query, onClearQuery }: BusinessListProps)
       <EmptyState
         title={t('staffBusinesses.noMatchTitle')}
         message={t('staffBusinesses.noMatchMessage')}
-        action={{ label: t('common.actions.clear'), onPress: onClearQuery }}
+        action={{ label: t('common.clearSearch'), onPress: onClearQuery }}
       />
     );
   }
@@ -82,11 +101,7 @@ export function BusinessList({ status, query, onClearQuery }: BusinessListProps)
       data={businesses}
       keyExtractor={({ userId }) => userId}
       keyboardShouldPersistTaps="handled"
-      renderItem={({ item, index }) => (
-        <PanelSlice isFirst={index === 0} isLast={index === businesses.length - 1}>
-          <BusinessRow business={item} />
-        </PanelSlice>
-      )}
+      renderItem={({ item }) => <BusinessCard business={item} />}
     />
   );
 }

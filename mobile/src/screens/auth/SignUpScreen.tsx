@@ -1,21 +1,17 @@
 import { businessDetailsSchema, type CallableRequest, contactDetailsSchema } from '@petik/domain';
-import House from 'lucide-react-native/icons/house';
-import Store from 'lucide-react-native/icons/store';
 import { z } from 'zod';
 
 import { AuthHeading } from '../../components/auth/AuthHeading';
+import { AccountPicture } from '../../components/profile/AccountPicture';
 import { BusinessFields } from '../../components/profile/BusinessFields';
 import { ContactFields } from '../../components/profile/ContactFields';
-import { Button, Column, IconCircle, OptionRow, Screen, showToast, Text, useForm } from '../../components/ui';
+import { Button, Column, OptionRow, Screen, showToast, Text, useForm } from '../../components/ui';
 import { useMutation } from '../../hooks/useMutation';
 import { useTranslation } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
 import { selectAuthUser, signOut, useAppDispatch, useAppSelector } from '../../store';
 
-const ACCOUNT_TYPES = [
-  { role: 'consumer', icon: House, tone: 'success' },
-  { role: 'business', icon: Store, tone: 'accent' },
-] as const;
+const BUYER_ROLES = ['consumer', 'business'] as const;
 
 const signUpSchema = z.discriminatedUnion('role', [
   z.object({ role: z.literal('consumer'), ...contactDetailsSchema.shape }),
@@ -62,10 +58,10 @@ export function SignUpScreen() {
     >
       <AuthHeading title={t('auth.signUp.title')}>{t('auth.signUp.message')}</AuthHeading>
       <Column gap="sm" role="radiogroup" aria-label={t('auth.signUp.accountType')}>
-        {ACCOUNT_TYPES.map(({ role, icon, tone }) => (
+        {BUYER_ROLES.map((role) => (
           <OptionRow
             key={role}
-            leading={<IconCircle icon={icon} tone={tone} isLarge />}
+            leading={<AccountPicture accountRole={role} />}
             title={t(`auth.signUp.${role}`)}
             subtitle={t(`auth.signUp.${role}Detail`)}
             isSelected={form.values.role === role}
