@@ -1,5 +1,121 @@
-import { View } from 'react-native';
+import { addDays, getPaymentAction, type Order } from '@petik/domain';
+import { useState } from 'react';
+
+import { OfflineBanner } from '../../components/app/OfflineBanner';
+import { BulkMoveSheet, type BulkMoveTask } from '../../components/staffOrders/BulkMoveSheet';
+import { type OrderTask, OrderTaskSheet } from '../../components/staffOrders/OrderTaskSheet';
+import { QueueEmptyState } from '../../components/staffOrders/QueueEmptyState';
+import { QueueFilters, type QueueView } from '../../components/staffOrders/QueueFilters';
+import { QueueHeaderActions } from '../../components/staffOrders/QueueHeaderActions';
+import { QueueList } from '../../components/staffOrders/QueueList';
+import { QueueSkeleton } from '../../components/staffOrders/QueueSkeleton';
+import {
+  filterDayOrders,
+  listOrderRows,
+  listSlotRows,
+  sortPaymentQueue,
+} from '../../components/staffOrders/queueView';
+import { combineStatuses, useActiveOrders } from '../../components/staffOrders/useActiveOrders';
+import { useOrderSelection } from '../../components/staffOrders/useOrderSelection';
+import { Button, ErrorState, Row, Screen } from '../../components/ui';
+import { useLiveCollection } from '../../hooks/useLiveQuery';
+import { useTranslation } from '../../i18n';
+import { useAppNavigation } from '../../navigation/hooks';
+import { PAYMENT_QUEUE_QUERY } from '../../store/staffOrderQueries';
 
 export function StaffOrdersScreen() {
-  return <View />;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const activeOrders = useActiveOrders();
+  const paymentQueue = useLiveCollection(PAYMENT_QUEUE_QUERY);
+  const [{ day, filter }, setView] = useState<QueueView>({ day: 'today', filter: 'all' });
+  const [task, setTask] = useState<OrderTask | null>(null);
+  const [bulkTask, setBulkTask] = useState<BulkMoveTask | null>(null);
+
+  const { orders, today, supplyProblems } = activeOrders;
+  const visibleOrders: Order[] =
+    filter === 'payments'
+      ? sortPaymentQueue(paymentQueue.data ?? [])
+      : filterDayOrders(orders, { day, filter, today });
+  const selection = useOrderSelection(visibleOrders.map(({ id }) => id));
+  const selectedOrders = visibleOrders.filter(({ id }) => selection.selectedIds.has(id));
+
+  function changeView(view: QueueView) {
+    selection.clear();
+    setView(view);
+  }
+
+  function retry() {
+    activeOrders.retry();
+    paymentQueue.retry();
+  }
+
+  function renderBody() {
+    const status = combineStatuses([activeOrders, paymentQueue]);
+    if (status === 'loading') return <QueueSkeleton />;
+    if (status === 'failed') return <ErrorState onRetry={retry} />;
+    if (visibleOrders.length === 0)
+      return <QueueEmptyState filter={filter} onShowAll={() => changeView({ day, filter: 'all' })} />;
+
+    const listProps = { today, supplyProblems, onOpenTask: setTask };
+    if (filter === 'payments') {
+      return (
+        <QueueList
+          rows={listOrderRows(visibleOrders)}
+          title={t('staffOrders.queue.paymentsHeading')}
+          getAction={getPaymentAction}
+          {...listProps}
+        />
+      );
+    }
+    return (
+      <QueueList
+        key={`${day}/${filter}`}
+        rows={listSlotRows(visibleOrders)}
+        selection={filter === 'closed' ? undefined : selection}
+        {...listProps}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('common.tabs.staffOrders')}
+      body="fixed"
+      banner={<OfflineBanner />}
+      actions={
+        <QueueHeaderActions
+          onSearch={() => navigation.navigate('StaffOrderSearch')}
+          onOpenPickList={() =>
+            navigation.navigate('StaffPickList', { date: day === 'today' ? today : addDays(today, 1) })
+          }
+        />
+      }
+      headerContent={
+        <QueueFilters
+          view={{ day, filter }}
+          onChange={changeView}
+          orders={orders}
+          paymentIssueCount={paymentQueue.data?.length ?? 0}
+          today={today}
+        />
+      }
+      footer={
+        selectedOrders.length > 0 && (
+          <Row>
+            <Button variant="secondary" label={t('common.actions.cancel')} onPress={selection.clear} />
+            <Button
+              isFlexible
+              label={t('staffOrders.bulk.update', { count: selectedOrders.length })}
+              onPress={() => setBulkTask({ orders: selectedOrders, supplyProblems })}
+            />
+          </Row>
+        )
+      }
+    >
+      {renderBody()}
+      <OrderTaskSheet task={task} onClose={() => setTask(null)} />
+      <BulkMoveSheet task={bulkTask} onClose={() => setBulkTask(null)} onMoved={selection.clear} />
+    </Screen>
+  );
 }
