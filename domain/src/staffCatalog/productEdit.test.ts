@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import type { Product } from '../catalog/productSchema';
 import { buildProduct } from '../testing';
 import { createFieldEdit } from './fieldEdit';
-import { applyProductEdit, isLargePriceMove } from './productEdit';
+import { applyProductEdit, createProductEdit, isLargePriceMove } from './productEdit';
 import type { ProductFields } from './productFields';
 
 const NOW_MS = 1_000;
@@ -28,6 +28,14 @@ describe('applyProductEdit', () => {
 
     expect(applyValues(PRODUCT_WITH_BREAK, { wholesalePriceSen: 300, volumeBreaks })).toMatchObject({
       product: { volumeBreaks },
+    });
+  });
+
+  it('keeps the volume breaks that a form submits unchanged with a new wholesale price', () => {
+    const edit = createProductEdit(PRODUCT_WITH_BREAK, { ...PRODUCT_WITH_BREAK, wholesalePriceSen: 300 });
+
+    expect(applyProductEdit(PRODUCT_WITH_BREAK, edit, NOW_MS)).toMatchObject({
+      product: { volumeBreaks: [{ minQty: 30, priceSen: 250 }] },
     });
   });
 

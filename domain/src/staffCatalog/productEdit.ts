@@ -1,6 +1,6 @@
 import type { Product } from '../catalog/productSchema';
 import { type PriceTermsProblem, shiftVolumeBreaks, validatePriceTerms } from '../pricing/priceTermsRules';
-import { type FieldEdit, findConflictingFields } from './fieldEdit';
+import { createFieldEdit, type FieldEdit, findConflictingFields } from './fieldEdit';
 import type { ProductField, ProductFields } from './productFields';
 
 export type ProductEdit = FieldEdit<ProductFields>;
@@ -9,6 +9,16 @@ export type ProductEditFailure =
   | { kind: 'conflict'; fields: ProductField[] }
   | { kind: 'invalidTerms'; problem: PriceTermsProblem }
   | { kind: 'unitLocked' };
+
+/** Sends the volume breaks with any new wholesale price, so that they are saved as given and not shifted. */
+export function createProductEdit(product: ProductFields, fields: ProductFields): ProductEdit {
+  const edit = createFieldEdit(product, fields);
+  if (!('wholesalePriceSen' in edit.values)) return edit;
+  return {
+    values: { ...edit.values, volumeBreaks: fields.volumeBreaks },
+    replacedValues: { ...edit.replacedValues, volumeBreaks: product.volumeBreaks },
+  };
+}
 
 /** Overlays `values`, unchecked. Volume breaks follow the wholesale price unless `values` sets them too. */
 export function mergeProductValues<Fields extends ProductFields>(

@@ -62,8 +62,12 @@ export function ProductEditor({ title, liveProduct, suppliers }: ProductEditorPr
   const { conflict } = productSave;
 
   function submitForm() {
-    if (hasPendingPhotos) showToast({ message: t('staffCatalog.photos.unfinished') });
-    else void form.submitForm();
+    if (hasPendingPhotos) return showToast({ message: t('staffCatalog.photos.unfinished') });
+    // The form is several screens long, and an invalid picker or volume break cannot take the focus.
+    if (!productFormSchema.safeParse(form.values).success) {
+      showToast({ tone: 'error', message: t('staffCatalog.form.invalid') });
+    }
+    void form.submitForm();
   }
 
   function adoptCurrentValues({ currentProduct, mergedFields }: ProductConflict) {

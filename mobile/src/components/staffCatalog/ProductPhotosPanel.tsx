@@ -34,7 +34,11 @@ export function ProductPhotosPanel({ imageUrls, upload, onChange }: ProductPhoto
         {imageUrls.map((imageUrl, index) => (
           <Touchable
             key={imageUrl}
-            aria-label={t('staffCatalog.photos.photo', { number: index + 1 })}
+            aria-label={
+              index === 0
+                ? t('staffCatalog.photos.cover')
+                : t('staffCatalog.photos.photo', { number: index + 1 })
+            }
             onPress={() => setOpenIndex(index)}
             style={styles.cell}
           >

@@ -1,5 +1,5 @@
 import {
-  createFieldEdit,
+  createProductEdit,
   findConflictingFields,
   listEditedFields,
   listLargeTierMoves,
@@ -33,7 +33,7 @@ export interface ProductConflict {
 }
 
 function describeConflict({ baseProduct, fields }: Submission, currentProduct: Product): ProductConflict {
-  const edit = createFieldEdit(baseProduct ?? currentProduct, fields);
+  const edit = createProductEdit(baseProduct ?? currentProduct, fields);
   // Without a base, an earlier attempt created the product although its response was lost.
   const conflictingFields = baseProduct
     ? findConflictingFields(currentProduct, edit)
@@ -76,7 +76,7 @@ export function useProductSave(productId: string, onSaved: () => void) {
   const { submit, isSubmitting } = useMutation(
     ({ baseProduct, fields }: Submission) =>
       baseProduct
-        ? callFunction('updateProduct', { productId, edit: createFieldEdit(baseProduct, fields) })
+        ? callFunction('updateProduct', { productId, edit: createProductEdit(baseProduct, fields) })
         : callFunction('createProduct', { productId, fields }),
     handleResult,
   );

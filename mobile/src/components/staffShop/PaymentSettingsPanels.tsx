@@ -2,7 +2,7 @@ import { DEFAULT_SHOP_SETTINGS, shopSettingsFieldsSchema } from '@petik/domain';
 import QRCode from 'react-native-qrcode-svg';
 
 import { useTranslation } from '../../i18n';
-import { spacing, useTheme } from '../../theme';
+import { sizes, spacing, useTheme } from '../../theme';
 import { Column, FormTextField, Panel, Row, SectionHeading, SwitchRow, Text } from '../ui';
 import type { SettingsForm } from './settingsFormValues';
 import { TimeRangeSteppers } from './TimeRangeSteppers';
@@ -71,6 +71,7 @@ export function PaymentSettingsPanels({ form }: { form: SettingsForm }) {
           label={t('staffShop.settings.qrPayload')}
           hint={t('staffShop.settings.qrHint')}
           multiline
+          minHeight={3 * sizes.field}
         />
         <QrPreview payloadText={form.values.duitNowQrPayload} />
         <FormTextField

@@ -24,7 +24,7 @@ export function SetupHero({ stepCounts }: { stepCounts: { done: number; total: n
             {t(isComplete ? 'staffShop.setup.readyMessage' : 'staffShop.setup.message')}
           </Text>
         </Column>
-        <Image source={cutouts.carrot} alt="" style={styles.art} />
+        <Image source={cutouts.carrot} accessibilityLabel="" style={styles.art} />
       </Row>
       <Row gap="xs" aria-hidden>
         {Array.from({ length: stepCounts.total }, (_, index) => (
