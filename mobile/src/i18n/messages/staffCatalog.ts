@@ -273,7 +273,7 @@ export const staffCatalog = defineMessages({
     descriptionIn: { en: 'Penerangan Inggeris', zh: 'Penerangan Cina', ms: 'Penerangan Melayu' },
     form: {
       newTitle: 'Produk baharu',
-      editTitle: 'Edit produk',
+      editTitle: 'Ubah produk',
       create: 'Tambah ke katalog',
       created: 'Produk ditambah',
       notFound: 'Produk ini tidak wujud',
