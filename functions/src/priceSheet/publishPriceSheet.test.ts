@@ -45,6 +45,20 @@ describe('publishPriceSheet', () => {
     expect(historyEntry.data()).toMatchObject({ retailPriceSen: 400 });
   });
 
+  it('leaves every other field of the product as it was', async () => {
+    const { publishChanges, addProduct, getProduct } = await setUpBackend();
+    const product = await addProduct({
+      descriptions: { en: 'Tender' },
+      aliases: ['yin choy'],
+      restockedAt: 1,
+      hasOrders: true,
+    });
+
+    await publishChanges([buildChange()]);
+
+    expect(await getProduct()).toEqual({ ...product, retailPriceSen: 400 });
+  });
+
   it('records who published, with the old and new values', async () => {
     const { publishChanges, database, staff } = await setUpBackend();
 

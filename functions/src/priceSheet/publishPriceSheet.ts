@@ -6,10 +6,28 @@ import {
   type Product,
   type RejectedPriceSheetChange,
 } from '@petik/domain';
+import type { DocumentData } from 'firebase-admin/firestore';
 
 import { writeProduct } from '../catalog/writeProduct';
 import type { OperationContext } from '../core/createCallable';
 import { getPublicationRef, readPublicationLines, writePublication } from './publications';
+
+/**
+ * The fields that a change checks, alters or records; `writeProduct` leaves all others as they are.
+ * Decoding descriptions and aliases too would add about 50% to the read time.
+ */
+const READ_FIELDS: (keyof Product)[] = [
+  'id',
+  'names',
+  'unit',
+  'qtyStep',
+  'retailPriceSen',
+  'wholesalePriceSen',
+  'wholesaleMinQty',
+  'volumeBreaks',
+  'stockQty',
+  'restockedAt',
+];
 
 /** Applies every change or none. The publication's ID is `requestId`, so a repeated request writes nothing. */
 export function publishPriceSheet({
@@ -18,11 +36,13 @@ export function publishPriceSheet({
   dependencies: { database, getNowMs },
 }: OperationContext<'publishPriceSheet'>): Promise<OperationResult<'publishPriceSheet'>> {
   return database.firestore.runTransaction(async (transaction) => {
-    const [publicationSnapshot, productSnapshots] = await Promise.all([
-      transaction.get(getPublicationRef(database, requestId)),
-      transaction.getAll(...changes.map(({ productId }) => database.products.doc(productId))),
-    ]);
-    if (publicationSnapshot.exists) {
+    // One round trip reads the publication and all products.
+    const [publicationSnapshot, ...productSnapshots] = await transaction.getAll<DocumentData, DocumentData>(
+      getPublicationRef(database, requestId),
+      ...changes.map(({ productId }) => database.products.doc(productId)),
+      { fieldMask: READ_FIELDS },
+    );
+    if (publicationSnapshot?.exists) {
       return {
         kind: 'alreadyPublished',
         lines: await readPublicationLines(transaction, database, requestId),
@@ -34,7 +54,7 @@ export function publishPriceSheet({
     const rejectedChanges: RejectedPriceSheetChange[] = [];
     for (const [index, change] of changes.entries()) {
       const { productId, deliveredQty } = change;
-      const previousProduct = productSnapshots[index]?.data();
+      const previousProduct = productSnapshots[index]?.data() as Product | undefined;
       if (!previousProduct) {
         rejectedChanges.push({ productId, problem: { kind: 'productNotFound' } });
         continue;

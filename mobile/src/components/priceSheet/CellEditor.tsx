@@ -73,8 +73,9 @@ function ProductCellEditor({ cell, product, onMove, onDone }: CellEditorProps & 
   const fieldLabel = t(`priceSheet.fields.${field}`);
 
   function changeText(text: string, hasDeliveryPrefix = isDelivery) {
+    inputRef.current?.focus();
     setTyped({ cell, text });
-    setPreferredStockMode(isStock ? (hasDeliveryPrefix ? 'delivery' : 'count') : preferredStockMode);
+    if (isStock) setPreferredStockMode(hasDeliveryPrefix ? 'delivery' : 'count');
     dispatch(setCellText(productId, field, hasDeliveryPrefix ? DELIVERY_PREFIX + text : text));
   }
 

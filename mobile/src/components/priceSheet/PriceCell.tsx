@@ -1,5 +1,6 @@
 import {
   formatCellValue,
+  isDeliveryText,
   readCellText,
   DELIVERY_PREFIX,
   type PriceSheetField,
@@ -56,35 +57,40 @@ export function PriceCell({ product, field, draftText, problemTone, isActive, on
   const tone = toneName ? tones[toneName] : ({ background: 'field', text: 'text' } as const);
 
   return (
-    <Touchable
-      aria-label={
-        isChanged
-          ? t('priceSheet.changedCellLabel', { ...labelValues, oldValue })
-          : t('priceSheet.cellLabel', labelValues)
-      }
-      onPress={onPress}
-      style={[
-        styles.cell,
-        cellStyle,
-        { backgroundColor: colors[tone.background] },
-        isActive && styles.active,
-      ]}
-    >
-      <Text variant="bodyBold" color={tone.text} numberOfLines={1} adjustsFontSizeToFit>
-        {value}
-      </Text>
-      {isChanged && (
-        <Text
-          variant="badge"
-          color={tone.text}
-          isStruckThrough={!value.startsWith(DELIVERY_PREFIX)}
-          numberOfLines={1}
-          style={styles.oldValue}
-        >
-          {oldValue}
+    <View style={cellStyle}>
+      <Touchable
+        aria-label={
+          isChanged
+            ? t('priceSheet.changedCellLabel', { ...labelValues, oldValue })
+            : t('priceSheet.cellLabel', labelValues)
+        }
+        onPress={onPress}
+        style={[
+          styles.cell,
+          { backgroundColor: colors[tone.background] },
+          isChanged && styles.changed,
+          isActive && styles.active,
+        ]}
+      >
+        <Text variant="bodyBold" color={tone.text} numberOfLines={1} adjustsFontSizeToFit>
+          {value}
         </Text>
+      </Touchable>
+      {isChanged && (
+        <View aria-hidden style={styles.oldValue}>
+          <Text
+            variant="badge"
+            color={tone.text}
+            align="center"
+            isStruckThrough={!isDeliveryText(value)}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+          >
+            {oldValue}
+          </Text>
+        </View>
       )}
-    </Touchable>
+    </View>
   );
 }
 
@@ -97,6 +103,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: 'transparent',
     borderRadius: radii.thumbnail,
   },
+  changed: { paddingBottom: spacing.md },
   active: { borderColor: colors.primary },
-  oldValue: { marginTop: -spacing.xxs },
+  oldValue: { position: 'absolute', left: 0, right: 0, bottom: spacing.xs, pointerEvents: 'none' },
 }));

@@ -14,6 +14,7 @@ import { useAppDispatch, useAppSelector } from '../../store';
 import { selectChangedCount } from '../../store/priceSheet/draftSelectors';
 import { discardDraft } from '../../store/priceSheet/draftThunks';
 import { Button, ConfirmSheet, IconButton, ListRow, Sheet } from '../ui';
+import { useSheetLayout } from './useSheetLayout';
 
 /** The header's Import button, and the menu with export, history and discarding the draft. */
 export function PriceSheetActions() {
@@ -24,6 +25,13 @@ export function PriceSheetActions() {
   const hasDraft = useAppSelector(selectChangedCount) > 0;
   const [openSheet, setOpenSheet] = useState<'menu' | 'discard' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+
+  const { isNarrow } = useSheetLayout();
+  const importProps = {
+    icon: FileUp,
+    label: t('priceSheet.import.action'),
+    onPress: () => navigation.navigate('PriceImport'),
+  };
 
   const exportMutation = useMutation(async () => {
     const result = await callFunction('exportPriceSheet', { locale });
@@ -37,13 +45,11 @@ export function PriceSheetActions() {
 
   return (
     <>
-      <Button
-        variant="secondary"
-        size="small"
-        icon={FileUp}
-        label={t('priceSheet.import.action')}
-        onPress={() => navigation.navigate('PriceImport')}
-      />
+      {isNarrow ? (
+        <IconButton {...importProps} />
+      ) : (
+        <Button variant="secondary" size="small" {...importProps} />
+      )}
       <IconButton icon={Ellipsis} label={t('priceSheet.moreActions')} onPress={() => setOpenSheet('menu')} />
       <Sheet title={t('priceSheet.moreActions')} isOpen={openSheet === 'menu'} onClose={closeSheet}>
         <ListRow

@@ -10,7 +10,7 @@ export const priceSheet = defineMessages({
     cellLabel: '{{name}}, {{field}}: {{value}}',
     changedCellLabel: '{{name}}, {{field}}: {{value}}, changed from {{oldValue}}',
     noWholesale: '{{name}}: no wholesale price',
-    held: '{{qty}} held',
+    held: '{{qty}}\u00a0held',
     reviewChanges: { one: 'Review {{count}} changed product', other: 'Review {{count}} changed products' },
     filters: {
       changed: 'Changed',
@@ -131,7 +131,7 @@ export const priceSheet = defineMessages({
       subtitle: 'Who changed what, and when',
       productCount: { one: '{{count}} product', other: '{{count}} products' },
       priceCount: { one: '{{count}} price', other: '{{count}} prices' },
-      stockCount: '{{count}} stock',
+      stockCount: { one: '{{count}} stock update', other: '{{count}} stock updates' },
       emptyTitle: 'Nothing published yet',
       emptyMessage: 'Each price sheet that you publish is kept here.',
     },
@@ -272,7 +272,7 @@ export const priceSheet = defineMessages({
     cellLabel: '{{name}}, {{field}}: {{value}}',
     changedCellLabel: '{{name}}, {{field}}: {{value}}, diubah daripada {{oldValue}}',
     noWholesale: '{{name}}: tiada harga borong',
-    held: '{{qty}} ditempah',
+    held: '{{qty}}\u00a0ditempah',
     reviewChanges: 'Semak {{count}} produk diubah',
     filters: {
       changed: 'Diubah',
@@ -307,7 +307,7 @@ export const priceSheet = defineMessages({
     },
     review: {
       title: 'Semakan',
-      subtitle: 'Pembeli hanya nampak selepas diterbitkan',
+      subtitle: 'Belum kelihatan kepada pembeli',
       publish: 'Terbitkan {{count}} produk',
       blocked: '{{count}} produk perlu disemak',
       confirmMove: 'Ya, harga ini betul',
