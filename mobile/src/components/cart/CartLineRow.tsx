@@ -32,7 +32,8 @@ export function CartLineRow({ evaluatedLine, isFirst, isLast, isSwiping }: Props
 
   const name = localizeText(product?.names ?? line.names);
   const isOrderable = !problems.some(({ kind }) => kind === 'soldOut' || kind === 'unavailable');
-  const isStacked = isOrderable && width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  const isStacked = isNarrow && isOrderable;
   const changeQty = (qty: number) => (qty === 0 ? removeCartLines([productId]) : setCartQty(productId, qty));
 
   const lineTotal = isOrderable && <Text variant="largeBold">{formatMoney(lineTotalSen)}</Text>;
@@ -68,7 +69,7 @@ export function CartLineRow({ evaluatedLine, isFirst, isLast, isSwiping }: Props
           >
             <ProductThumbnail
               imageUrl={product?.imageUrls[0]}
-              size={isStacked ? 'small' : 'medium'}
+              size={isNarrow ? 'small' : 'medium'}
               isDimmed={!isOrderable}
             />
             <Column isFlexible>
