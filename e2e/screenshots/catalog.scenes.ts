@@ -1,5 +1,6 @@
 import { createCartLine } from '@petik/domain';
 import { database, expect, scene } from '../support';
+import { createStoredCatalog } from '../support/createStoredCatalog';
 
 scene('business home and search', async ({ data, openApp, capture }) => {
   const user = await data.createBusiness({ address: { label: 'Kitchen' } });
@@ -63,6 +64,7 @@ scene('business product detail', async ({ data, openApp, capture }) => {
   await getButton(
     t('common.stepper.edit', { name, value: formatQty(tomato.wholesaleMinQty ?? 0, tomato.unit) }),
   ).click();
+  await expect(page.getByRole('textbox')).toBeFocused();
   await page.getByRole('textbox').fill('2,26');
   await getButton(t('common.actions.done')).click();
   await expect(page.getByRole('alert')).toBeVisible();
@@ -133,4 +135,18 @@ scene('home before approval', async ({ data, openApp, capture }) => {
     .update({ status: 'rejected', rejectionReason: 'The SSM number does not match the company name.' });
   await expect(page.getByText(t('catalog.business.rejectedTitle'))).toBeVisible();
   await capture('home-rejected');
+});
+
+scene('empty shop', async ({ data, openApp, capture }) => {
+  const user = await data.createConsumer();
+  const { page, t, network, goTo } = await openApp({
+    user,
+    storage: createStoredCatalog(user, []),
+    shouldLaunch: false,
+  });
+
+  await network.holdQueries();
+  await goTo('/');
+  await expect(page.getByText(t('catalog.home.emptyTitle'))).toBeVisible();
+  await capture('home-empty-shop');
 });

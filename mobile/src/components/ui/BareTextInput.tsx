@@ -1,10 +1,18 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, type ComponentRef, type ComponentType, type Ref } from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ComponentRef,
+  type ComponentType,
+  type Ref,
+} from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { fontFamilyByWeight } from '../../constants/fonts';
 import { MAX_FONT_SCALE, typography } from '../../constants/typography';
 import { createThemedStyles, useTheme } from '../../theme';
-import { IsInSheetContext } from './Sheet';
+import { SheetPhaseContext } from './Sheet';
 
 export type TextInputHandle = ComponentRef<typeof TextInput>;
 
@@ -13,16 +21,26 @@ export interface BareTextInputProps extends TextInputProps {
 }
 
 // The library's ref type predates React Native's generated types; the instance is the same.
-const SheetTextInput = BottomSheetTextInput as ComponentType<TextInputProps>;
+const SheetTextInput = BottomSheetTextInput as ComponentType<BareTextInputProps>;
 
 /** A themed input without a frame. Inside a sheet it keeps the sheet above the keyboard. */
-export function BareTextInput({ style, ...inputProps }: BareTextInputProps) {
+export function BareTextInput({ ref, autoFocus, style, ...inputProps }: BareTextInputProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
-  const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
+  const sheetPhase = useContext(SheetPhaseContext);
+  const Input = sheetPhase ? SheetTextInput : TextInput;
+  const inputRef = useRef<TextInputHandle>(null);
+  useImperativeHandle<TextInputHandle | null, TextInputHandle | null>(ref, () => inputRef.current);
+
+  // Focusing an input that is still off screen would disturb the sheet's opening animation.
+  useEffect(() => {
+    if (autoFocus && sheetPhase === 'open') inputRef.current?.focus();
+  }, [autoFocus, sheetPhase]);
 
   return (
     <Input
+      ref={inputRef}
+      autoFocus={autoFocus && !sheetPhase}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -8,7 +8,8 @@ import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 
 const ANIMATION_CONFIG = { duration: durationsMs.transition };
 
-export const IsInSheetContext = createContext(false);
+/** Null outside a sheet. */
+export const SheetPhaseContext = createContext<'opening' | 'open' | null>(null);
 
 export interface SheetProps extends SheetContentProps {
   isOpen: boolean;
@@ -29,6 +30,7 @@ export function Sheet(props: SheetProps) {
 
 function PresentedSheet({ isOpen, onClose, title, subtitle, children, footer }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const [phase, setPhase] = useState<'opening' | 'open'>('opening');
   const modalRef = useRef<BottomSheetModal>(null);
   // The library calls the handlers that it had when an animation began, so they read the current state from here.
   const closeWhileOpenRef = useRef<(() => void) | null>(null);
@@ -55,12 +57,18 @@ function PresentedSheet({ isOpen, onClose, title, subtitle, children, footer }: 
     return () => subscription.remove();
   }, [isOpen, onClose]);
 
+  function handleSnap(snapIndex: number) {
+    if (snapIndex < 0) return;
+    if (closeWhileOpenRef.current) setPhase('open');
+    // The library ignores a dismissal that arrives before its first layout.
+    else modalRef.current?.dismiss();
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
       onDismiss={() => closeWhileOpenRef.current?.()}
-      // The library ignores a dismissal that arrives before its first layout.
-      onChange={(index) => index >= 0 && !closeWhileOpenRef.current && modalRef.current?.dismiss()}
+      onChange={handleSnap}
       stackBehavior="push"
       topInset={insets.top + spacing.xl}
       keyboardBlurBehavior="restore"
@@ -81,11 +89,11 @@ function PresentedSheet({ isOpen, onClose, title, subtitle, children, footer }: 
         onAccessibilityEscape={onClose}
         style={{ flex: 1, pointerEvents: isOpen ? 'auto' : 'none' }}
       >
-        <IsInSheetContext value>
+        <SheetPhaseContext value={phase}>
           <SheetContent title={title} subtitle={subtitle} onClose={onClose} footer={footer}>
             {children}
           </SheetContent>
-        </IsInSheetContext>
+        </SheetPhaseContext>
       </View>
     </BottomSheetModal>
   );

@@ -1,6 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { View, type ViewProps } from 'react-native';
+import { typography } from '../../constants/typography';
 import { useTranslation } from '../../i18n';
 import { createThemedStyles, opacities, radii, sizes } from '../../theme';
 import { Icon } from './Icon';
@@ -45,7 +46,8 @@ export function Stepper({
       variant={size === 'large' ? 'largeBold' : 'bodyBold'}
       color={color}
       align="center"
-      numberOfLines={1}
+      numberOfLines={2}
+      style={styles.valueText}
       adjustsFontSizeToFit
     >
       {valueText}
@@ -94,5 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
   large: { height: sizes.button, paddingHorizontal: BUTTON_HIT_SLOP },
   button: { width: BUTTON_WIDTH, alignItems: 'center', justifyContent: 'center' },
   dimmed: { opacity: opacities.disabled },
+  // Two lines fit the height, for a long unit on a narrow card.
+  valueText: { lineHeight: typography.label.lineHeight },
   value: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget, justifyContent: 'center' },
 }));

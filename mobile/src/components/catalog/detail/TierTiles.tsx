@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 import { useBuyerTerms } from '../../../hooks/useBuyerTerms';
 import { useTranslation } from '../../../i18n';
-import { createThemedStyles, radii, spacing } from '../../../theme';
+import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { Icon, playSelectionHaptic, Row, showToast, Text, Touchable } from '../../ui';
 import { ChangeHighlight } from '../ChangeHighlight';
 import { describeQtyLimit } from '../qtyMessages';
@@ -18,6 +18,7 @@ interface TierTilesProps {
 /** Shows every tier side by side. Only an approved business can choose one; others see wholesale locked. */
 export function TierTiles({ product, qty, onChangeQty }: TierTilesProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const translation = useTranslation();
   const { t, formatMoney, formatQty, formatUnit } = translation;
   const buyerTerms = useBuyerTerms(product.id);
@@ -72,13 +73,7 @@ export function TierTiles({ product, qty, onChangeQty }: TierTilesProps) {
               >
                 {texts.name}
               </Text>
-              <View style={!isReached && !isLocked && styles.invisible}>
-                <Icon
-                  icon={isLocked ? Lock : Check}
-                  size="sm"
-                  color={isLocked ? 'textSecondary' : reachedColor}
-                />
-              </View>
+              {isLocked && <Icon icon={Lock} size="sm" color="textSecondary" />}
             </Row>
             <ChangeHighlight value={tier.unitPriceSen}>
               <Text variant="price" color={isLocked ? 'textSecondary' : 'text'}>
@@ -88,6 +83,11 @@ export function TierTiles({ product, qty, onChangeQty }: TierTilesProps) {
             <Text variant="caption" color="textSecondary">
               {texts.range}
             </Text>
+            {isReached && isSelectable && (
+              <View style={[styles.mark, { backgroundColor: colors[reachedColor] }]}>
+                <Icon icon={Check} size="sm" color="panel" />
+              </View>
+            )}
           </>
         );
 
@@ -125,5 +125,11 @@ const useStyles = createThemedStyles((colors) => ({
   locked: { borderColor: colors.field, backgroundColor: colors.field },
   reachedRetail: { borderColor: colors.primary, backgroundColor: colors.successBackground },
   reachedWholesale: { borderColor: colors.accent, backgroundColor: colors.accentBackground },
-  invisible: { opacity: 0 },
+  mark: {
+    position: 'absolute',
+    top: -spacing.xs,
+    right: -spacing.xs,
+    padding: spacing.xxs,
+    borderRadius: radii.pill,
+  },
 }));
