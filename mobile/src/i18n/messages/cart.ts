@@ -113,7 +113,7 @@ export const cart = defineMessages({
   ms: {
     title: 'Troli',
     full: 'Troli anda penuh. Satu pesanan memuatkan sehingga {{limit}} item.',
-    checkout: 'Buat pesanan',
+    checkout: 'Semak & bayar',
     checkoutOffline: 'Sambung ke internet untuk membuat pesanan.',
     empty: {
       title: 'Troli anda kosong',
