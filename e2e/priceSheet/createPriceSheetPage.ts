@@ -37,7 +37,7 @@ export function createPriceSheetPage({ page, t, localizeText }: AppWindow) {
 
     async chooseFile(buffer: Buffer) {
       const fileChooserPromise = page.waitForEvent('filechooser');
-      await clickButton(t('priceSheet.import.chooseFile'));
+      await clickButton(t('priceImport.chooseFile'));
       await (
         await fileChooserPromise
       ).setFiles({ name: 'prices', mimeType: 'application/octet-stream', buffer });

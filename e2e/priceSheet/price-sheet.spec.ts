@@ -52,9 +52,9 @@ test('an exported workbook imports into the review without restoring stock', asy
   await searchProduct(product);
   await expect(getCell(product, 'stockQty')).toHaveText('10');
 
-  await clickButton(t('priceSheet.import.action'));
+  await clickButton(t('priceImport.action'));
   await chooseFile(workbook);
-  await expect(page.getByRole('button', { name: t('priceSheet.import.chooseFile') })).toBeHidden();
+  await expect(page.getByRole('button', { name: t('priceImport.chooseFile') })).toBeHidden();
   await clickButton(t('common.actions.back'));
 
   await expect(getCell(product, 'retailPriceSen')).toHaveAccessibleName(/3\.50, changed from 3\.80/);

@@ -94,8 +94,8 @@ scene('price import and conflicts', async ({ data, openApp, capture }) => {
     'Garlic;9,20;1,200',
   ];
   await page.getByRole('textbox').fill(rows.join('\n'));
-  await clickButton(t('priceSheet.import.readRows'));
-  await expect(page.getByText(t('priceSheet.import.rowsSkipped', { count: 4 }))).toBeVisible();
+  await clickButton(t('priceImport.readRows'));
+  await expect(page.getByText(t('priceImport.rowsSkipped', { count: 4 }))).toBeVisible();
   await capture('import-report');
 
   await openReview(2);

@@ -4,6 +4,7 @@ import { catalog } from './messages/catalog';
 import { checkout } from './messages/checkout';
 import { common } from './messages/common';
 import { orders } from './messages/orders';
+import { priceImport } from './messages/priceImport';
 import { priceSheet } from './messages/priceSheet';
 import { profile } from './messages/profile';
 import { quickOrder } from './messages/quickOrder';
@@ -20,6 +21,7 @@ export const namespaces = {
   checkout,
   common,
   orders,
+  priceImport,
   priceSheet,
   profile,
   quickOrder,

@@ -62,31 +62,31 @@ export function ImportForm({ pastedText, onChangePastedText, onImported }: Impor
   function describeRejection(source: ImportSource): string | undefined {
     if (rejection?.source !== source) return undefined;
     const { errorCode, rowNumber } = rejection.error;
-    return t(`priceSheet.import.fileErrors.${errorCode}`, { ...limits, rowNumber: rowNumber ?? '' });
+    return t(`priceImport.fileErrors.${errorCode}`, { ...limits, rowNumber: rowNumber ?? '' });
   }
   const fileErrorMessage = describeRejection('file');
 
   return (
     <>
       <Panel>
-        <SectionHeading title={t('priceSheet.import.fileTitle')} />
-        <Text color="textSecondary">{t('priceSheet.import.fileDetail', limits)}</Text>
+        <SectionHeading title={t('priceImport.fileTitle')} />
+        <Text color="textSecondary">{t('priceImport.fileDetail', limits)}</Text>
         {fileErrorMessage !== undefined && <Banner tone="danger" message={fileErrorMessage} />}
         <Button
           icon={FileUp}
-          label={t('priceSheet.import.chooseFile')}
+          label={t('priceImport.chooseFile')}
           isLoading={fileImport.isSubmitting}
           onPress={() => void fileImport.submit()}
         />
       </Panel>
       <Panel>
-        <SectionHeading title={t('priceSheet.import.pasteTitle')} />
+        <SectionHeading title={t('priceImport.pasteTitle')} />
         <TextField
           multiline
           minHeight={PASTE_FIELD_HEIGHT}
           numberOfLines={6}
-          label={t('priceSheet.import.pasteLabel')}
-          placeholder={t('priceSheet.import.pasteExample')}
+          label={t('priceImport.pasteLabel')}
+          placeholder={t('priceImport.pasteExample')}
           value={pastedText}
           onChangeText={onChangePastedText}
           error={describeRejection('text')}
@@ -97,13 +97,13 @@ export function ImportForm({ pastedText, onChangePastedText, onImported }: Impor
           <Button
             variant="secondary"
             icon={ClipboardPaste}
-            label={t('priceSheet.import.paste')}
+            label={t('priceImport.paste')}
             onPress={() => void getClipboardText().then(onChangePastedText, crashReporter.record)}
           />
           <Button
             isFlexible
             variant="tonal"
-            label={t('priceSheet.import.readRows')}
+            label={t('priceImport.readRows')}
             isDisabled={pastedText.trim() === ''}
             isLoading={textImport.isSubmitting}
             onPress={() => void textImport.submit(pastedText)}
@@ -111,7 +111,7 @@ export function ImportForm({ pastedText, onChangePastedText, onImported }: Impor
         </Row>
       </Panel>
       <Panel>
-        <Banner message={t('priceSheet.import.help')} />
+        <Banner message={t('priceImport.help')} />
       </Panel>
     </>
   );

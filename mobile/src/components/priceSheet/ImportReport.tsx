@@ -18,6 +18,7 @@ export function ImportReport({
 
   return (
     <FlashList
+      tabIndex={0}
       data={errors}
       keyExtractor={({ rowNumber }) => String(rowNumber)}
       ListHeaderComponent={
@@ -25,23 +26,23 @@ export function ImportReport({
           <PanelSlice isFirst isLast gap="sm">
             <Banner
               tone={changedCount > 0 ? 'success' : 'neutral'}
-              title={t('priceSheet.import.rowsRead', { count: changes.length })}
+              title={t('priceImport.rowsRead', { count: changes.length })}
               message={
                 changedCount > 0
-                  ? t('priceSheet.import.changesAdded', { count: changedCount })
-                  : t('priceSheet.import.noChanges')
+                  ? t('priceImport.changesAdded', { count: changedCount })
+                  : t('priceImport.noChanges')
               }
             />
             {ignoredHeaders.length > 0 && (
               <Banner
                 tone="warning"
-                message={t('priceSheet.import.ignoredHeaders', { headers: ignoredHeaders.join(', ') })}
+                message={t('priceImport.ignoredHeaders', { headers: ignoredHeaders.join(', ') })}
               />
             )}
           </PanelSlice>
           {errors.length > 0 && (
             <PanelSlice isFirst>
-              <SectionHeading title={t('priceSheet.import.rowsSkipped', { count: errors.length })} />
+              <SectionHeading title={t('priceImport.rowsSkipped', { count: errors.length })} />
             </PanelSlice>
           )}
         </>
@@ -49,14 +50,12 @@ export function ImportReport({
       renderItem={({ item: { rowNumber, errorCode, productText, cellText }, index }) => (
         <PanelSlice isLast={index === errors.length - 1} gap="xs" accessible>
           <Row>
-            <Badge tone="danger" label={t('priceSheet.import.rowNumber', { rowNumber })} />
+            <Badge tone="danger" label={t('priceImport.rowNumber', { rowNumber })} />
             <Column isFlexible>
               <Text variant="bodyBold">{productText}</Text>
             </Column>
           </Row>
-          <Text color="textSecondary">
-            {t(`priceSheet.import.rowErrors.${errorCode}`, { text: cellText })}
-          </Text>
+          <Text color="textSecondary">{t(`priceImport.rowErrors.${errorCode}`, { text: cellText })}</Text>
         </PanelSlice>
       )}
     />

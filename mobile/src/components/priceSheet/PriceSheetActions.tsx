@@ -29,7 +29,7 @@ export function PriceSheetActions() {
   const { isNarrow } = useSheetLayout();
   const importProps = {
     icon: FileUp,
-    label: t('priceSheet.import.action'),
+    label: t('priceImport.action'),
     onPress: () => navigation.navigate('PriceImport'),
   };
 

@@ -31,7 +31,7 @@ export function PriceImportScreen({ navigation }: ScreenProps<'PriceImport'>) {
     else setReport({ sheet, changedCount });
   }
 
-  const screenProps = { title: t('priceSheet.import.title'), onBack: navigation.goBack };
+  const screenProps = { title: t('priceImport.title'), onBack: navigation.goBack };
   if (!report) {
     return (
       <Screen {...screenProps} banner={<OfflineBanner />}>
@@ -50,11 +50,7 @@ export function PriceImportScreen({ navigation }: ScreenProps<'PriceImport'>) {
           {draftCount > 0 && (
             <Button label={t('priceSheet.reviewChanges', { count: draftCount })} onPress={openReview} />
           )}
-          <Button
-            variant="secondary"
-            label={t('priceSheet.import.importAgain')}
-            onPress={() => setReport(null)}
-          />
+          <Button variant="secondary" label={t('priceImport.importAgain')} onPress={() => setReport(null)} />
         </>
       }
     >

@@ -75,6 +75,7 @@ export function PricePublicationScreen({ route, navigation }: ScreenProps<'Price
       )}
       {pages && pages.length > 0 && (
         <FlashList
+          tabIndex={0}
           data={pages.flatMap(({ lines }) => lines)}
           keyExtractor={({ productId }) => productId}
           onEndReached={loadMore}
