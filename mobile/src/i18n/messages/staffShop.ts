@@ -229,7 +229,7 @@ export const staffShop = defineMessages({
       emptyMessage: '可添加整个城镇，或粘贴邮区编号列表。',
       noMatchTitle: '没有符合的邮区',
       editAll: '全部编辑',
-      editTown: '编辑{{town}}的全部邮区',
+      editTown: '全部编辑：{{town}}',
       town: '城镇',
       fee: '运费',
       feeHint: '免运费请填 0。',
