@@ -60,7 +60,7 @@ export function CancelForm({ order, onDone }: { order: Order; onDone: () => void
       )}
       <Column gap="sm">
         <Button
-          label={t('staffOrders.cancel.action')}
+          label={t('staffOrders.cancel.confirm')}
           variant="danger"
           isLoading={isSubmitting}
           onPress={form.submitForm}

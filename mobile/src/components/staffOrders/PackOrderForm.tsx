@@ -32,7 +32,7 @@ import { SupplyBadges } from './SupplyBadges';
 import type { OrderSupply } from './supplyCounts';
 import { useStatusMove } from './useStatusMove';
 
-const QTY_FIELD_WIDTH = 116;
+const QTY_FIELD_WIDTH = 124;
 
 function createPackedLineSchema(line: OrderLine) {
   return typedQtySchema.pipe(stockQtySchema).transform((packedQty, context) => {
@@ -125,7 +125,7 @@ export function PackOrderForm({ order, supply }: { order: Order; supply: OrderSu
               name={productId}
               label={t('staffOrders.pack.fieldLabel', { name: localizeText(nameSnapshot) })}
               isLabelHidden
-              suffix={formatUnit(unit)}
+              suffix={unit === 'g500' ? `× ${formatUnit(unit)}` : formatUnit(unit)}
               keyboardType={unit === 'kg' ? 'decimal-pad' : 'number-pad'}
               selectTextOnFocus
               onChangeText={() => setHasEdits(true)}

@@ -1,10 +1,11 @@
 import type { Order, StaffAction } from '@petik/domain';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/hooks';
 import { ProductThumbnail } from '../catalog/ProductThumbnail';
-import { Checkbox, Column, PanelSlice, Row, Text, Touchable } from '../ui';
+import { Checkbox, Column, Icon, PanelSlice, Row, Text, Touchable } from '../ui';
 import { OrderActionButton } from './OrderActionButton';
 import type { OrderTask } from './OrderTaskSheet';
 import { getBuyerName } from './orderTexts';
@@ -69,7 +70,7 @@ export function QueueCard({
         <Column gap="md">
           <Column gap="xxs">
             <Row align="flex-start" gap="md">
-              <Text variant="largeBold" numberOfLines={2} style={styles.name}>
+              <Text variant="largeBold" numberOfLines={2} style={styles.flexible}>
                 {buyerName}
               </Text>
               <Text variant="price">{formatMoney(order.totalSen)}</Text>
@@ -79,6 +80,14 @@ export function QueueCard({
             </Text>
           </Column>
           <StaffOrderBadges order={order} supply={supply} today={today} />
+          {order.note !== '' && (
+            <Row>
+              <Icon icon={MessageSquareText} size="sm" color="textSecondary" />
+              <Text variant="caption" numberOfLines={1} style={styles.flexible}>
+                {order.note}
+              </Text>
+            </Row>
+          )}
         </Column>
       </Touchable>
       <Row justify="space-between">
@@ -109,4 +118,4 @@ export function QueueCard({
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1 }, action: { flexShrink: 1 } });
+const styles = StyleSheet.create({ flexible: { flex: 1 }, action: { flexShrink: 1 } });

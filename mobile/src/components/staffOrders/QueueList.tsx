@@ -24,10 +24,14 @@ function SlotHeading({
 
   return (
     <Row style={styles.heading}>
-      <Text role="heading" variant="bodyBold" style={styles.headingText}>
-        {slot}
-        <Text color="textSecondary">{` · ${t('staffOrders.orderCount', { count: row.orderIds.length })}`}</Text>
-      </Text>
+      <Row isFlexible isWrapping style={styles.headingText}>
+        <Text role="heading" variant="bodyBold">
+          {slot}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {t('staffOrders.orderCount', { count: row.orderIds.length })}
+        </Text>
+      </Row>
       {selection && (
         <Button
           variant="link"
@@ -101,5 +105,5 @@ export function QueueList({
 const styles = StyleSheet.create({
   listWithHeading: { marginTop: -spacing.xs },
   heading: { minHeight: sizes.control, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  headingText: { flex: 1 },
+  headingText: { rowGap: 0 },
 });

@@ -56,7 +56,6 @@ export function StaffOrderBadges({
         <Badge tone="warning" label={t('staffOrders.badge.hiddenCount', { count: hiddenCount })} />
       )}
       {order.tier === 'wholesale' && <Badge tone="accent" label={t('common.tier.wholesale')} />}
-      {order.note !== '' && <Badge label={t('staffOrders.badge.note')} />}
     </Row>
   );
 }

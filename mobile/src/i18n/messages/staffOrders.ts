@@ -36,7 +36,6 @@ export const staffOrders = defineMessages({
       hiddenCount: { one: '{{count}} item off sale', other: '{{count}} items off sale' },
       shortBy: 'Short by {{qty}}',
       hidden: 'Off sale',
-      note: 'Has a note',
     },
     moveTo: {
       confirmed: 'Confirm order',
@@ -105,6 +104,7 @@ export const staffOrders = defineMessages({
     },
     cancel: {
       action: 'Cancel order',
+      confirm: 'Cancel this order',
       keep: 'Keep order',
       reason: 'Reason',
       reasonHint: 'The buyer sees this',
@@ -189,7 +189,6 @@ export const staffOrders = defineMessages({
       hiddenCount: '{{count}} 项已下架',
       shortBy: '缺 {{qty}}',
       hidden: '已下架',
-      note: '有备注',
     },
     moveTo: { confirmed: '确认订单', packed: '完成打包', out_for_delivery: '送出', delivered: '标为已送达' },
     moved: '{{reference}}：{{status}}',
@@ -253,6 +252,7 @@ export const staffOrders = defineMessages({
     },
     cancel: {
       action: '取消订单',
+      confirm: '确定取消',
       keep: '保留订单',
       reason: '原因',
       reasonHint: '买家会看到',
@@ -338,7 +338,6 @@ export const staffOrders = defineMessages({
       hiddenCount: '{{count}} item tidak dijual',
       shortBy: 'Kurang {{qty}}',
       hidden: 'Tidak dijual',
-      note: 'Ada nota',
     },
     moveTo: {
       confirmed: 'Sahkan',
@@ -362,7 +361,7 @@ export const staffOrders = defineMessages({
       deselect: 'Nyahpilih',
       selectGroup: 'Pilih semua untuk {{slot}}',
       deselectGroup: 'Nyahpilih semua untuk {{slot}}',
-      update: 'Kemas kini {{count}} pesanan',
+      update: 'Tukar {{count}} pesanan',
       title: 'Tukar status',
       readyCount: '{{ready}} daripada {{total}} boleh ditukar',
       tooMany: 'Kemas kini paling banyak {{limit}} pesanan sekali gus.',
@@ -407,6 +406,7 @@ export const staffOrders = defineMessages({
     },
     cancel: {
       action: 'Batalkan pesanan',
+      confirm: 'Ya, batalkan',
       keep: 'Kekalkan pesanan',
       reason: 'Sebab',
       reasonHint: 'Pembeli akan membacanya',
