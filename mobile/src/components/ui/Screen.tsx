@@ -77,9 +77,7 @@ export function Screen({
     return (
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles[surface]}>
         {top}
-        <View
-          style={[bodyStyle, styles.flexible, !footer && !isEdgeToEdge && { paddingBottom: bottomInset }]}
-        >
+        <View style={[bodyStyle, frameStyle, !footer && !isEdgeToEdge && { paddingBottom: bottomInset }]}>
           {children}
         </View>
         {bottom}
@@ -94,7 +92,7 @@ export function Screen({
         bottomOffset={FOCUSED_FIELD_MARGIN + (footer ? footerHeight : 0)}
         keyboardShouldPersistTaps="handled"
         onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
-        style={styles.flexible}
+        style={frameStyle}
         contentContainerStyle={[bodyStyle, { paddingBottom: spacing.sm + (footer ? 0 : bottomInset) }]}
       >
         {children}
@@ -109,7 +107,7 @@ const useStyles = createThemedStyles((colors) => ({
   panel: { flex: 1, backgroundColor: colors.panel },
   flexible: { flex: 1 },
   body: { flexGrow: 1, gap: spacing.sm },
-  belowHeader: { paddingTop: spacing.sm },
+  belowHeader: { marginTop: spacing.sm },
   padded: { gap: spacing.lg, paddingHorizontal: spacing.lg },
   footer: {
     gap: spacing.sm,

@@ -1,7 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { View, type ViewProps } from 'react-native';
-import { typography } from '../../constants/typography';
 import { useTranslation } from '../../i18n';
 import { createThemedStyles, opacities, radii, sizes } from '../../theme';
 import { Icon } from './Icon';
@@ -10,6 +9,13 @@ import { CONTROL_HIT_SLOP, Touchable } from './Touchable';
 
 const BUTTON_WIDTH = 36;
 const BUTTON_HIT_SLOP = (sizes.touchTarget - BUTTON_WIDTH) / 2;
+
+/** A longer value, such as `120 bunches`, takes a smaller type that can wrap on a narrow card. */
+const MAX_SHORT_VALUE_LENGTH = 7;
+const textVariants = {
+  small: { short: 'bodyBold', long: 'captionBold' },
+  large: { short: 'largeBold', long: 'bodyBold' },
+} as const;
 
 export interface StepperProps {
   /** What is counted, for the accessible names of the buttons. */
@@ -43,11 +49,10 @@ export function Stepper({
   const color = variant === 'primary' ? 'onPrimary' : 'text';
   const value = (
     <Text
-      variant={size === 'large' ? 'largeBold' : 'bodyBold'}
+      variant={textVariants[size][valueText.length > MAX_SHORT_VALUE_LENGTH ? 'long' : 'short']}
       color={color}
       align="center"
       numberOfLines={2}
-      style={styles.valueText}
       adjustsFontSizeToFit
     >
       {valueText}
@@ -96,7 +101,5 @@ const useStyles = createThemedStyles((colors) => ({
   large: { height: sizes.button, paddingHorizontal: BUTTON_HIT_SLOP },
   button: { width: BUTTON_WIDTH, alignItems: 'center', justifyContent: 'center' },
   dimmed: { opacity: opacities.disabled },
-  // Two lines fit the height, for a long unit on a narrow card.
-  valueText: { lineHeight: typography.label.lineHeight },
   value: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget, justifyContent: 'center' },
 }));

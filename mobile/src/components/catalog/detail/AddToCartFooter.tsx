@@ -1,14 +1,17 @@
 import { calculateLinePrice, type Product } from '@petik/domain';
+import { useWindowDimensions } from 'react-native';
 import { useBuyerTerms } from '../../../hooks/useBuyerTerms';
 import { useSetCartQty } from '../../../hooks/useSetCartQty';
 import { useTranslation } from '../../../i18n';
 import { useAppNavigation, useOpenTab } from '../../../navigation/hooks';
-import { Banner, Button, Row, showToast } from '../../ui';
+import { Banner, Button, Column, Row, showToast } from '../../ui';
 import { isSoldOut } from '../productListing';
 import { describeQtyProblem } from '../qtyMessages';
 import { QuantityStepper } from '../QuantityStepper';
 
-const stepperStyle = { minWidth: '38%', maxWidth: '52%' } as const;
+/** Beside the stepper, each character of the amount needs this much of the window's width. */
+const WINDOW_WIDTH_PER_AMOUNT_CHARACTER = 28;
+const stepperStyle = { minWidth: '38%', maxWidth: '47%' } as const;
 
 interface AddToCartFooterProps {
   product: Product;
@@ -24,6 +27,10 @@ export function AddToCartFooter({ product, qty, isInCart, onChangeQty }: AddToCa
   const openTab = useOpenTab();
   const setCartQty = useSetCartQty();
   const { lineTotalSen } = calculateLinePrice({ product, qty, ...useBuyerTerms(product.id) });
+  const amount = formatMoney(lineTotalSen);
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = amount.length * WINDOW_WIDTH_PER_AMOUNT_CHARACTER * fontScale > width;
+  const Layout = isStacked ? Column : Row;
   const qtyProblem = describeQtyProblem(product, qty, translation);
 
   function saveToCart() {
@@ -45,22 +52,22 @@ export function AddToCartFooter({ product, qty, isInCart, onChangeQty }: AddToCa
   return (
     <>
       {qtyProblem !== null && <Banner tone="warning" message={qtyProblem} />}
-      <Row>
+      <Layout gap="sm">
         <QuantityStepper
           product={product}
           qty={qty}
           onChange={onChangeQty}
           size="large"
-          style={stepperStyle}
+          style={!isStacked && stepperStyle}
         />
         <Button
           label={t(isInCart ? 'catalog.detail.updateCart' : 'catalog.detail.addToCart')}
-          amount={formatMoney(lineTotalSen)}
-          isFlexible
+          amount={amount}
+          isFlexible={!isStacked}
           isDisabled={qtyProblem !== null}
           onPress={saveToCart}
         />
-      </Row>
+      </Layout>
     </>
   );
 }

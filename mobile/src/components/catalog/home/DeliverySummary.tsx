@@ -2,7 +2,7 @@ import { countDaysBetween, findNextDelivery, getMalaysiaDate } from '@petik/doma
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { useTranslation } from '../../../i18n';
 import {
@@ -15,6 +15,8 @@ import {
 import { sizes, spacing } from '../../../theme';
 import { Column, Icon, IconCircle, Row, Skeleton, Text, Touchable } from '../../ui';
 import { DeliveryAddressSheet } from '../DeliveryAddressSheet';
+
+const MIN_WIDTH_FOR_ICON = 360;
 
 function useNextDeliveryText(): string {
   const { t, formatDate, formatTimeOfDay } = useTranslation();
@@ -36,12 +38,14 @@ export function DeliverySummary() {
   const areAddressesLoaded = useAppSelector(selectAreAddressesLoaded);
   const isUnserved = useAppSelector(selectChosenServiceArea) === null;
   const nextDeliveryText = useNextDeliveryText();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
       <Touchable onPress={() => setIsSheetOpen(true)} disabled={!areAddressesLoaded} style={styles.summary}>
-        <IconCircle icon={MapPin} tone={isUnserved ? 'warning' : 'success'} />
+        {hasRoomForIcon && <IconCircle icon={MapPin} tone={isUnserved ? 'warning' : 'success'} />}
         <Column isFlexible>
           <Text variant="caption" color={isUnserved ? 'warningText' : 'textSecondary'}>
             {isUnserved ? t('catalog.address.notServed') : nextDeliveryText}
