@@ -48,11 +48,8 @@ export function Screen({
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
-  const bodyStyle = [
-    styles.body,
-    header !== null && styles.belowHeader,
-    surface === 'panel' && styles.padded,
-  ];
+  const bodyStyle = [styles.body, surface === 'panel' && styles.padded];
+  const frameStyle = [styles.flexible, header !== null && styles.belowHeader];
 
   const top = (
     <>
