@@ -6,6 +6,7 @@ import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
 
 import { createTabIcon, TabBar } from '../components/ui';
+import { usePendingOrderLookup } from '../hooks/usePendingOrderLookup';
 import { useSearchIndex } from '../hooks/useSearchIndex';
 import { useTranslation } from '../i18n';
 import { CartScreen } from '../screens/buyer/CartScreen';
@@ -31,6 +32,7 @@ export function BuyerTabs() {
   const cartLineCount = useAppSelector(selectCartLineCount);
   // Starts the build after the first render, so that the index is ready for the first search.
   useSearchIndex();
+  usePendingOrderLookup();
 
   return (
     <Tab.Navigator

@@ -1,0 +1,80 @@
+import type { Order } from '@petik/domain';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTranslation } from '../../i18n';
+import { useAppNavigation } from '../../navigation/hooks';
+import { useServices } from '../../services/ServicesContext';
+import { DeliveryAddressSheet } from '../catalog/DeliveryAddressSheet';
+import { Button, Column, Row, Screen, Text } from '../ui';
+import { AddressPanel } from './AddressPanel';
+import { buildOrderDraft, calculateAcceptedTotals, findRemainingProblem } from './checkoutValues';
+import { DeliveryPanel } from './DeliveryPanel';
+import { PaymentMethodPanel } from './PaymentMethodPanel';
+import { ProblemBanner } from './ProblemBanner';
+import { RequestLinesPanel } from './RequestLinesPanel';
+import { useCheckoutForm } from './useCheckoutForm';
+import type { OrderPlacement } from './usePlaceOrder';
+
+type Props = { lastOrder: Order | undefined; placement: OrderPlacement };
+
+export function CheckoutFormView({ lastOrder, placement }: Props) {
+  const { t, formatMoney } = useTranslation();
+  const navigation = useAppNavigation();
+  const { createId } = useServices();
+  const form = useCheckoutForm(lastOrder);
+  const [isAddressSheetOpen, setIsAddressSheetOpen] = useState(false);
+
+  const { lines, address, acceptedDeliveryFeeSen } = form.values;
+  const { subtotalSen, deliveryFeeSen, totalSen } = calculateAcceptedTotals(
+    lines,
+    acceptedDeliveryFeeSen ?? 0,
+  );
+  const problem =
+    form.problem ?? (placement.rejection && findRemainingProblem(placement.rejection, form.values));
+  const draft = form.problem ? null : buildOrderDraft(form.values);
+
+  function changeAddress() {
+    if (address) setIsAddressSheetOpen(true);
+    else navigation.navigate('AddressForm', {});
+  }
+
+  return (
+    <Screen
+      title={t('checkout.title')}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          {problem && <ProblemBanner problem={problem} form={form} onChangeAddress={changeAddress} />}
+          <Row isWrapping justify="space-between">
+            <Text variant="caption" color="textSecondary">
+              {`${t('common.itemCount', { count: lines.length })} ${formatMoney(subtotalSen)}`}
+            </Text>
+            {acceptedDeliveryFeeSen !== null && (
+              <Text variant="caption" color="textSecondary">
+                {`${t('common.deliveryFee')} ${deliveryFeeSen === 0 ? t('common.free') : formatMoney(deliveryFeeSen)}`}
+              </Text>
+            )}
+          </Row>
+          <Button
+            label={t('checkout.placeOrder')}
+            amount={formatMoney(totalSen)}
+            isLoading={placement.isSubmitting}
+            isDisabled={!draft}
+            onPress={() => draft && void placement.submit({ ...draft, requestId: createId() })}
+          />
+        </>
+      }
+    >
+      <Column gap="sm" style={placement.isSubmitting && styles.locked}>
+        <AddressPanel address={address} onChange={changeAddress} />
+        <DeliveryPanel form={form} />
+        <PaymentMethodPanel form={form} />
+        <RequestLinesPanel lines={lines} />
+      </Column>
+      <DeliveryAddressSheet isOpen={isAddressSheetOpen} onClose={() => setIsAddressSheetOpen(false)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ locked: { pointerEvents: 'none' } });

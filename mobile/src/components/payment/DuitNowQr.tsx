@@ -1,0 +1,53 @@
+import Share from 'lucide-react-native/icons/share';
+import { useRef } from 'react';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import type Svg from 'react-native-svg';
+
+import { useTranslation } from '../../i18n';
+import { useServices } from '../../services/ServicesContext';
+import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+import { useDeviceAction } from '../orders/useDeviceAction';
+import { Button, Column } from '../ui';
+
+const QR_SIZE = 196;
+
+/** A phone cannot scan its own screen, so the code can be saved as a picture for the banking app to open. */
+export function DuitNowQr({ payload }: { payload: string }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const { shareFile } = useServices();
+  const runDeviceAction = useDeviceAction();
+  const svgRef = useRef<Svg | null>(null);
+
+  function saveQr() {
+    svgRef.current?.toDataURL((content) =>
+      runDeviceAction(() =>
+        shareFile({ fileName: 'duitnow-qr.png', mimeType: 'image/png', content, encoding: 'base64' }),
+      ),
+    );
+  }
+
+  return (
+    <Column align="center" gap="xs">
+      <View accessible role="img" aria-label={t('checkout.pay.qr')} style={styles.frame}>
+        <QRCode
+          value={payload}
+          size={QR_SIZE}
+          quietZone={spacing.lg + spacing.xs}
+          color={colors.qrForeground}
+          backgroundColor={colors.qrBackground}
+          getRef={(svg: Svg | null) => {
+            svgRef.current = svg;
+          }}
+        />
+      </View>
+      <Button variant="link" size="small" icon={Share} label={t('checkout.pay.saveQr')} onPress={saveQr} />
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: { overflow: 'hidden', borderWidth: 1, borderColor: colors.border, borderRadius: radii.picture },
+}));
