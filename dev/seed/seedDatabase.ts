@@ -1,5 +1,6 @@
 import type { Dependencies } from '../../functions/src/core/dependencies';
 import { seedCatalog } from './seedCatalog';
+import { seedMonthlySpending } from './seedMonthlySpending';
 import { seedOrders } from './seedOrders';
 import { seedShop } from './seedShop';
 import { seedUsers } from './seedUsers';
@@ -15,4 +16,5 @@ export async function seedDatabase(
     seedUsers(dependencies),
   ]);
   await seedOrders(dependencies);
+  await seedMonthlySpending(dependencies.database);
 }
