@@ -80,6 +80,7 @@ export function ListEditorView({
           variant="tonal"
           icon={ClipboardPaste}
           label={t('quickOrder.editor.paste')}
+          isDisabled={searchIndex === null}
           onPress={pasteList}
         />
         <TextField

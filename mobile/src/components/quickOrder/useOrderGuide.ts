@@ -1,7 +1,8 @@
-import { buildOrderGuide, ORDER_GUIDE_ORDER_COUNT, orderSchema } from '@petik/domain';
+import { buildOrderGuide, ORDER_GUIDE_ORDER_COUNT } from '@petik/domain';
 
 import { useLiveCollection } from '../../hooks/useLiveQuery';
 import { selectFavoriteProductIds, selectProductsById, selectUserId, useAppSelector } from '../../store';
+import { createBuyerOrdersQuery } from '../../store/orderQueries';
 
 export function useOrderGuide() {
   const userId = useAppSelector(selectUserId);
@@ -12,10 +13,7 @@ export function useOrderGuide() {
     data: orders,
     retry,
   } = useLiveCollection({
-    path: 'orders',
-    schema: orderSchema,
-    filters: [['userId', '==', userId]],
-    orderBy: [['createdAt', 'desc']],
+    ...createBuyerOrdersQuery(userId),
     limit: ORDER_GUIDE_ORDER_COUNT,
   });
 
