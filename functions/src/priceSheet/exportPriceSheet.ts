@@ -8,18 +8,11 @@ import {
 import type { Cell } from 'write-excel-file/node';
 
 import type { OperationContext } from '../core/createCallable';
+import { UNIT_LABELS } from '../core/unitLabels';
 import { readActiveProducts } from './readActiveProducts';
 import { type ColumnKind, SHEET_HEADERS } from './sheetHeaders';
 
 const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-
-const UNIT_LABELS: Record<Product['unit'], Record<Locale, string>> = {
-  kg: { en: 'kg', zh: '公斤', ms: 'kg' },
-  g500: { en: '500 g', zh: '500 克', ms: '500 g' },
-  bunch: { en: 'bunch', zh: '把', ms: 'ikat' },
-  piece: { en: 'piece', zh: '个', ms: 'biji' },
-  box: { en: 'box', zh: '盒', ms: 'kotak' },
-};
 
 /** The `@` format keeps text such as `=1+1` or `007` as text, even after staff edit the cell. */
 function createTextCell(text: string): Cell {
