@@ -39,7 +39,7 @@ scene('queue', async ({ data, openApp, capture }) => {
 
   await page.getByRole('tab', { name: t('common.today') }).click();
   await page.getByRole('radio', { name: t('common.all'), exact: true }).click();
-  const slot = `${t('common.today')}, ${app.formatTimeRange('10:00-13:00')}`;
+  const slot = t('orders.slot', { date: t('common.today'), time: app.formatTimeRange('10:00-13:00') });
   await getButton(t('staffOrders.bulk.selectGroup', { slot })).click();
   await capture('selection');
   await getButton(t('staffOrders.bulk.update', { count: 3 })).click();

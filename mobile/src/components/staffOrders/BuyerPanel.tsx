@@ -10,6 +10,8 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
+import { formatAddress } from '../orders/orderTexts';
+import { useDeviceAction } from '../orders/useDeviceAction';
 import { useOpenContact } from '../profile/useOpenContact';
 import { Banner, IconButton, ListRow, Panel, showToast } from '../ui';
 import { getBuyerName } from './orderTexts';
@@ -17,6 +19,7 @@ import { getBuyerName } from './orderTexts';
 export function BuyerPanel({ order, children }: { order: Order; children: ReactNode }) {
   const { t, formatDate, formatTimeRange } = useTranslation();
   const { copyText } = useServices();
+  const runDeviceAction = useDeviceAction();
   const openContact = useOpenContact();
   const { buyer, addressSnapshot: address } = order;
 
@@ -56,9 +59,7 @@ export function BuyerPanel({ order, children }: { order: Order; children: ReactN
             <IconButton
               icon={Copy}
               label={t('staffOrders.detail.copyAddress')}
-              onPress={() =>
-                copyAddress(`${address.line1}, ${address.postcode} ${address.city}, ${address.state}`)
-              }
+              onPress={() => runDeviceAction(() => copyAddress(formatAddress(address)))}
             />
           }
         />

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useTranslation } from '../../i18n';
 import { sizes, spacing } from '../../theme';
+import { formatSlot } from '../orders/orderTexts';
 import { Button, Row, Text } from '../ui';
 import type { OrderTask } from './OrderTaskSheet';
 import { QueueCard } from './QueueCard';
@@ -18,8 +19,9 @@ function SlotHeading({
   row: Extract<QueueRow, { type: 'slot' }>;
   selection?: OrderSelection;
 }) {
-  const { t, formatRelativeDate, formatTimeRange } = useTranslation();
-  const slot = `${formatRelativeDate(row.slotDate, useServerNow())}, ${formatTimeRange(row.slotWindow)}`;
+  const translation = useTranslation();
+  const { t } = translation;
+  const slot = formatSlot(row, translation, useServerNow());
   const verb = row.orderIds.every((orderId) => selection?.selectedIds.has(orderId)) ? 'deselect' : 'select';
 
   return (

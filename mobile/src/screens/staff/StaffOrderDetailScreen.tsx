@@ -5,6 +5,7 @@ import { OfflineBanner } from '../../components/app/OfflineBanner';
 import { OrderLineRow } from '../../components/orders/OrderLineRow';
 import { OrderTimeline } from '../../components/orders/OrderTimeline';
 import { OrderTotals } from '../../components/orders/OrderTotals';
+import { InvoiceButton } from '../../components/spending/InvoiceButton';
 import { BulkMoveSheet, type BulkMoveTask } from '../../components/staffOrders/BulkMoveSheet';
 import { BuyerPanel } from '../../components/staffOrders/BuyerPanel';
 import { MoreActionsPanel } from '../../components/staffOrders/MoreActionsPanel';
@@ -58,6 +59,7 @@ export function StaffOrderDetailScreen({ route, navigation }: ScreenProps<'Staff
         ))}
         <Divider />
         <OrderTotals order={order} />
+        <InvoiceButton order={order} size="small" />
       </Panel>
       <MoreActionsPanel
         order={order}

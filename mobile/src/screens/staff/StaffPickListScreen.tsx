@@ -3,6 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 
 import { OfflineBanner } from '../../components/app/OfflineBanner';
+import { useDeviceAction } from '../../components/orders/useDeviceAction';
 import { PickListBody } from '../../components/staffOrders/PickListBody';
 import { formatPickList, listPickListSections } from '../../components/staffOrders/pickListSections';
 import { useActiveOrders } from '../../components/staffOrders/useActiveOrders';
@@ -26,6 +27,7 @@ export function StaffPickListScreen({ route, navigation }: ScreenProps<'StaffPic
   const translation = useTranslation();
   const { t, formatRelativeDate } = translation;
   const { shareText } = useServices();
+  const runDeviceAction = useDeviceAction();
   const nowMs = useServerNow();
   const productById = useAppSelector(selectProductsById);
   const { status, retry, orders, today } = useActiveOrders();
@@ -66,7 +68,7 @@ export function StaffPickListScreen({ route, navigation }: ScreenProps<'StaffPic
           icon={Share}
           label={t('staffOrders.pickList.share')}
           isDisabled={sections.length === 0}
-          onPress={() => shareText(formatPickList(sections, date, translation))}
+          onPress={() => runDeviceAction(() => shareText(formatPickList(sections, date, translation)))}
         />
       }
       headerContent={
