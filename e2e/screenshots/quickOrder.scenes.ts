@@ -14,7 +14,7 @@ const LIST_TEXT = [
   'capsicum 2kg',
   'kailan 3 ikat',
   'ayam 2kg',
-  'tomato 9000kg',
+  'peria 9000kg',
 ].join('\n');
 
 scene('usuals', async ({ data, openApp, capture }) => {
