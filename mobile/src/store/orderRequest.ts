@@ -97,6 +97,8 @@ export const lookUpPendingOrder =
 
     const [order] = result.documents;
     if (!order && !hasExpired) return null;
-    dispatch(recordOutcome(attempt, order ? 'placed' : 'notPlaced'));
-    return order ? { kind: 'placed', orderId: order.id } : { kind: 'notPlaced' };
+    // An order that expired unpaid in the meantime leaves the buyer with the cart.
+    const isPlaced = order !== undefined && order.status !== 'cancelled';
+    dispatch(recordOutcome(attempt, isPlaced ? 'placed' : 'notPlaced'));
+    return isPlaced ? { kind: 'placed', orderId: order.id } : { kind: 'notPlaced' };
   };

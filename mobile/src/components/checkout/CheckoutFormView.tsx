@@ -48,11 +48,11 @@ export function CheckoutFormView({ lastOrder, placement }: Props) {
           {problem && <ProblemBanner problem={problem} form={form} onChangeAddress={changeAddress} />}
           <Row isWrapping justify="space-between">
             <Text variant="caption" color="textSecondary">
-              {`${t('common.itemCount', { count: lines.length })} ${formatMoney(subtotalSen)}`}
+              {`${t('common.itemCount', { count: lines.length })} · ${formatMoney(subtotalSen)}`}
             </Text>
             {acceptedDeliveryFeeSen !== null && (
               <Text variant="caption" color="textSecondary">
-                {`${t('common.deliveryFee')} ${deliveryFeeSen === 0 ? t('common.free') : formatMoney(deliveryFeeSen)}`}
+                {`${t('common.deliveryFee')} · ${deliveryFeeSen === 0 ? t('common.free') : formatMoney(deliveryFeeSen)}`}
               </Text>
             )}
           </Row>

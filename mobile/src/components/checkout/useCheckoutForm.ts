@@ -47,10 +47,10 @@ export function useCheckoutForm(lastOrder: Order | undefined) {
   const slotContext = { settings, nowMs };
   const resumedRequest = findRequestToResume(useAppSelector(orderAttemptValue.select), slotContext);
 
-  // Fixed at the first render: a slot that closes is reported, never replaced unseen.
-  const [slot, setSlot] = useState<DeliverySlot | null>(
-    () => resumedRequest ?? findDefaultSlot(lastOrder?.slotWindow, slotContext),
-  );
+  // Stored once found: a slot that closes is reported, never replaced unseen.
+  const [slot, setSlot] = useState<DeliverySlot | null>(resumedRequest);
+  const defaultSlot = slot ? null : findDefaultSlot(lastOrder?.slotWindow, slotContext);
+  if (defaultSlot) setSlot(defaultSlot);
   const [chosenMethod, setPaymentMethod] = useState(resumedRequest?.paymentMethod);
   const [note, setNote] = usePersistedValue(checkoutNoteValue);
   const { acceptedDeliveryFeeSen, acceptDeliveryFee } = useAcceptedDeliveryFee();

@@ -2,6 +2,7 @@ import { getBalanceDueSen, type Order } from '@petik/domain';
 
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/hooks';
+import { InvoiceButton } from '../spending/InvoiceButton';
 import { Button, Row } from '../ui';
 import { ReorderButton } from './ReorderButton';
 
@@ -26,6 +27,7 @@ export function OrderActions({ order }: { order: Order }) {
     order.status === 'cancelled' && order.paymentMethod !== 'cod' && order.paidSen === 0;
   return (
     <Row>
+      <InvoiceButton order={order} />
       {isCancelledWhilePaying && (
         <Button variant="secondary" label={t('checkout.pay.title')} onPress={openPayment} />
       )}

@@ -44,11 +44,13 @@ export function PaymentActions({ order, result, paymentPageUrl }: Props) {
     return (
       <>
         <ReorderButton order={order} label={t('checkout.pay.orderAgain')} />
-        <ReportButton order={order} variant="link" size="small" label={t('checkout.pay.reportLate')} />
+        {order.paidSen < order.totalSen && (
+          <ReportButton order={order} variant="link" size="small" label={t('checkout.pay.reportLate')} />
+        )}
       </>
     );
   }
-  if (result === null && paymentPageUrl !== null) {
+  if (result === null && paymentPageUrl !== null && order.paymentReportedAt === null) {
     return (
       <>
         <Button

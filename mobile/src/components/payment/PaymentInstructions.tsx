@@ -2,8 +2,9 @@ import { formatSenAsDecimal, getBalanceDueSen, type Order } from '@petik/domain'
 import Wallet from 'lucide-react-native/icons/wallet';
 
 import { useTranslation } from '../../i18n';
+import { OrderLinesPanel } from '../orders/OrderLinesPanel';
 import { PaymentNotices } from '../orders/PaymentNotices';
-import { Banner, Column, Divider, ListRow, Panel, SectionHeading, Text } from '../ui';
+import { Banner, Column, Divider, Panel, SectionHeading, Text } from '../ui';
 import { CopyRow } from './CopyRow';
 import { DuitNowQr } from './DuitNowQr';
 import type { PaymentChannels } from './paymentChannels';
@@ -57,22 +58,15 @@ export function PaymentInstructions({ order, channels }: Props) {
           </Text>
         </Column>
         {duitNowQrPayload !== null && <DuitNowQr payload={duitNowQrPayload} />}
+        {paymentPageUrl !== null && (
+          <Banner tone="success" icon={Wallet} message={t('checkout.pay.pageHint')} />
+        )}
         {!isPaidByHand && paymentPageUrl === null && (
           <Banner tone="warning" message={t('checkout.pay.noDetails')} />
         )}
       </Panel>
       {isPaidByHand && <TransferPanel order={order} channels={channels} />}
-      {paymentPageUrl !== null && (
-        <Panel>
-          <ListRow
-            icon={Wallet}
-            title={t('common.paymentMethod.ewallet')}
-            subtitle={t('checkout.pay.pageHint')}
-          />
-          <Divider />
-          <CopyRow label={t('checkout.pay.reference')} value={order.reference} />
-        </Panel>
-      )}
+      {paymentPageUrl !== null && <OrderLinesPanel order={order} />}
     </>
   );
 }

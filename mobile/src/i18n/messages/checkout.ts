@@ -46,7 +46,7 @@ export const checkout = defineMessages({
     },
     pending: {
       title: 'We could not confirm your order',
-      message: 'It may have gone through. Try again to finish it: you will never get it twice.',
+      message: 'It may have gone through. Try again to finish it. It will not be placed twice.',
       retry: 'Try again',
       placed: 'Your order went through.',
       notPlaced: 'Your last order did not go through. Your cart is as you left it.',

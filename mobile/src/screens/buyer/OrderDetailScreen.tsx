@@ -2,15 +2,13 @@ import Share from 'lucide-react-native/icons/share';
 
 import { OfflineBanner } from '../../components/app/OfflineBanner';
 import { OrderActions } from '../../components/orders/OrderActions';
-import { TONE_BY_PAYMENT_STATUS } from '../../components/orders/orderAppearance';
 import { OrderDeliveryPanel } from '../../components/orders/OrderDeliveryPanel';
-import { OrderLineRow } from '../../components/orders/OrderLineRow';
+import { OrderLinesPanel } from '../../components/orders/OrderLinesPanel';
 import { OrderLoadState } from '../../components/orders/OrderLoadState';
 import { OrderStatusPanel } from '../../components/orders/OrderStatusPanel';
-import { describePaymentState, formatOrderAsText } from '../../components/orders/orderTexts';
-import { OrderTotals } from '../../components/orders/OrderTotals';
+import { formatOrderAsText } from '../../components/orders/orderTexts';
 import { useDeviceAction } from '../../components/orders/useDeviceAction';
-import { Badge, Divider, IconButton, Panel, Screen } from '../../components/ui';
+import { IconButton, Screen } from '../../components/ui';
 import { useLiveDocument } from '../../hooks/useLiveQuery';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -47,21 +45,7 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetai
       footer={<OrderActions order={order} />}
     >
       <OrderStatusPanel order={order} />
-      <Panel>
-        {order.lines.map((line) => (
-          <OrderLineRow key={line.productId} line={line} />
-        ))}
-        <Divider />
-        <OrderTotals
-          order={order}
-          totalAccessory={
-            <Badge
-              label={describePaymentState(order, translation)}
-              tone={TONE_BY_PAYMENT_STATUS[order.paymentStatus]}
-            />
-          }
-        />
-      </Panel>
+      <OrderLinesPanel order={order} />
       <OrderDeliveryPanel order={order} />
     </Screen>
   );
