@@ -20,7 +20,7 @@ interface PickerFieldProps extends FieldProps {
 }
 
 /** A field that opens a picker, such as a sheet or the system's date picker. */
-export function PickerField({
+function PickerField({
   valueText,
   placeholder,
   icon = ChevronDown,
