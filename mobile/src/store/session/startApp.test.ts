@@ -13,6 +13,7 @@ import {
   getServerNowMs,
   localeChosen,
   retryConnection,
+  selectBusinessProfile,
   selectCartLines,
   selectCatalogStatus,
   selectChosenServiceArea,
@@ -53,6 +54,16 @@ describe('session', () => {
     expect(selectSessionStatus(store.getState())).toBe('staff');
     expect(services.database.listQueries('products')).toMatchObject([{ filters: [] }]);
     expect(services.database.listQueries('users/test-user/addresses')).toEqual([]);
+  });
+
+  it('receives a new business profile without waiting for the token refresh', async () => {
+    const { store, services } = await launchSignedIn();
+    jest.mocked(services.auth.refreshToken).mockReturnValue(new Promise(() => {}));
+
+    services.database.setData('users/test-user', buildUser({ role: 'business' }));
+    services.database.setData('businessProfiles/test-user', buildBusinessProfile({ status: 'pending' }));
+
+    expect(selectBusinessProfile(store.getState())?.status).toBe('pending');
   });
 
   it('asks the server for the role claim when a refreshed token still has the old one', async () => {

@@ -23,7 +23,7 @@ const refreshRoleClaim =
     await auth.refreshToken();
     if ((await auth.getRoleClaim()) === role) return;
 
-    // The server writes the profile and then the claim, so the claim may not have been written yet.
+    // The claim and the profile are separate writes, and a role change may have stopped between them.
     await callFunction('syncRoleClaim', {});
     await auth.refreshToken();
   };
@@ -48,7 +48,8 @@ export const watchUserData =
     }
 
     async function startRoleListeners(role: Role) {
-      stopRoleListeners();
+      // A consumer who becomes a business reads the same data, so those listeners stay attached.
+      if (role === 'staff' || watchedRole === 'staff') stopRoleListeners();
       watchedRole = role;
       await dispatch(refreshRoleClaim(role)).catch(crashReporter.record);
       if (watchedRole !== role || roleUnsubscribes.length > 0) return;
