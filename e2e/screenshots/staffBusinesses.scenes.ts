@@ -48,6 +48,7 @@ scene('business review', async ({ data, openApp, capture }) => {
     .getByRole('button', { name: /tomato|番茄/i })
     .first()
     .click();
+  await page.getByRole('textbox', { name: t('staffBusinesses.contract.price') }).click();
   await page.getByRole('textbox', { name: t('staffBusinesses.contract.price') }).fill('3.20');
   await capture('contract-price');
   await pressButton(t('common.actions.save'));

@@ -13,7 +13,7 @@ import { Column, Row, Text } from '../ui';
 /** The art is wider than any phone, so that it still spans the screen when a short screen scales it down. */
 const ART_WIDTH = 1100;
 const ART_HEIGHT = 300;
-const MIN_ART_HEIGHT = 112;
+const MIN_ART_HEIGHT = 104;
 
 /** Square pictures from back to front, in art units; `x` is measured from the center. */
 const ART_PICTURES: [name: CutoutName, x: number, top: number, size: number][] = [

@@ -117,7 +117,7 @@ export const staffBusinesses = defineMessages({
   },
   ms: {
     title: 'Perniagaan',
-    search: 'Cari nama atau no. pendaftaran',
+    search: 'Cari nama atau no. SSM',
     status: { pending: 'Semak', approved: 'Lulus', rejected: 'Ditolak' },
     emptyTitle: {
       pending: 'Tiada yang perlu disemak',
@@ -164,7 +164,7 @@ export const staffBusinesses = defineMessages({
       wholesale: 'Borong {{price}}',
       terms: 'Borong {{price}} mulai {{qty}}',
       price: 'Harga kontrak',
-      flag: { aboveWholesalePrice: 'Borong kini lebih rendah', noWholesaleTerms: 'Tiada harga borong' },
+      flag: { aboveWholesalePrice: 'Borong lebih murah', noWholesaleTerms: 'Tiada harga borong' },
       flagCount: '{{count}} harga kontrak tidak lagi memberi diskaun.',
       issue: {
         aboveWholesalePrice: 'Masukkan harga yang tidak melebihi harga borong',

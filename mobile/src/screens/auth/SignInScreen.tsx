@@ -18,6 +18,7 @@ import {
 } from '../../components/ui';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
 
 const codeSignInSchema = z.object({ email: emailSchema, password: z.string() });
 const passwordSignInSchema = codeSignInSchema.extend({ password: z.string().min(1, 'required') });
@@ -87,17 +88,11 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
           onSubmitEditing={() => (usesPassword ? passwordRef.current?.focus() : form.submitForm())}
         />
         {usesPassword && (
-          <Column>
-            <FormTextField
-              {...CURRENT_PASSWORD_FIELD_PROPS}
-              ref={passwordRef}
-              form={form}
-              name="password"
-              label={t('auth.password')}
-              onChangeText={clearFailure}
-              onSubmitEditing={form.submitForm}
-            />
-            <Row justify="flex-end">
+          <Column style={{ marginTop: -spacing.sm }}>
+            <Row justify="space-between">
+              <Text variant="label" color="textSecondary">
+                {t('auth.password')}
+              </Text>
               <Button
                 variant="link"
                 size="small"
@@ -105,6 +100,16 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
                 onPress={() => navigation.navigate('ResetPassword', { email })}
               />
             </Row>
+            <FormTextField
+              {...CURRENT_PASSWORD_FIELD_PROPS}
+              ref={passwordRef}
+              form={form}
+              name="password"
+              label={t('auth.password')}
+              isLabelHidden
+              onChangeText={clearFailure}
+              onSubmitEditing={form.submitForm}
+            />
           </Column>
         )}
       </Column>
