@@ -45,3 +45,12 @@ it('lets a new user see that their profile does not exist yet', async () => {
 
   expect(snapshot.exists).toBe(false);
 });
+
+it('lets only the owner list their monthly spending', async () => {
+  const listSummaries = (callerName: Parameters<typeof connectAs>[0]) =>
+    connectAs(callerName).collection('users/owner/monthlySpending').where('hasOrders', '==', true).get();
+
+  expect(await checkIsAllowed(listSummaries('owner'))).toBe(true);
+  expect(await checkIsAllowed(listSummaries('otherBuyer'))).toBe(false);
+  expect(await checkIsAllowed(listSummaries('staff'))).toBe(false);
+});

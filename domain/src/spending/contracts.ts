@@ -15,7 +15,7 @@ export const spendingContracts = {
   },
 } as const satisfies CallableContracts;
 
-interface ExportedFile {
+export interface ExportedFile {
   kind: 'ok';
   fileName: string;
   mimeType: string;

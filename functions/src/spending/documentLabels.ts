@@ -40,7 +40,7 @@ export const LABELS = {
   paid: { en: 'Amount paid', zh: '已付金额', ms: 'Amaun dibayar' },
   refunded: { en: 'Amount refunded', zh: '已退金额', ms: 'Amaun dibayar balik' },
   balanceDue: { en: 'Balance due', zh: '应付余额', ms: 'Baki perlu dibayar' },
-  refundDue: { en: 'Refund due to you', zh: '待退还金额', ms: 'Baki untuk dipulangkan' },
+  refundDue: { en: 'Refund due', zh: '待退还金额', ms: 'Baki untuk dipulangkan' },
   wholesaleSaving: { en: 'Saved with wholesale', zh: '批发价共节省', ms: 'Jimat dengan harga borong' },
   paymentMethod: { en: 'Payment method', zh: '付款方式', ms: 'Kaedah bayaran' },
   paymentStatus: { en: 'Payment status', zh: '付款状态', ms: 'Status bayaran' },

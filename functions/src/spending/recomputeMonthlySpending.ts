@@ -2,7 +2,6 @@ import { type BuyerMonth, type MonthlySpending, summarizeSpending } from '@petik
 import type { Timestamp } from 'firebase-admin/firestore';
 
 import { type Database, getCollection } from '../core/database';
-import { readDocuments } from '../orders/orderTransaction';
 import { queryMonthOrders } from './queryMonthOrders';
 
 export interface StoredMonthlySpending extends MonthlySpending {
@@ -31,18 +30,20 @@ export async function computeMonthlySpending(
   return { ...summarizeSpending(buyerMonth.month, orders), ordersReadAt: readTime };
 }
 
-/** Writes nothing if the account is deleted or a concurrent run has stored a later read of the orders. */
+/** Never replaces a later read of the orders, and never creates a summary for a deleted account. */
 export async function saveMonthlySpending(
   database: Database,
   userId: string,
   summary: StoredMonthlySpending,
 ): Promise<void> {
-  const userRef = database.users.doc(userId);
   const summaryRef = getMonthlySpendingRef(database, { userId, month: summary.id });
 
   await database.firestore.runTransaction(async (transaction) => {
-    const getData = await readDocuments(transaction, [userRef, summaryRef]);
-    if (!getData(userRef) || includesCommitsUntil(getData(summaryRef), summary.ordersReadAt)) return;
+    const storedSummary = (await transaction.get(summaryRef)).data();
+    if (includesCommitsUntil(storedSummary, summary.ordersReadAt)) return;
+    // Only a new summary locks the profile, which `placeOrder` reads too. Account deletion removes the
+    // existing summaries after the profile.
+    if (!storedSummary && !(await transaction.get(database.users.doc(userId))).exists) return;
     transaction.set(summaryRef, summary);
   });
 }

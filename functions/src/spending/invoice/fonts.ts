@@ -49,11 +49,14 @@ function loadFont(
   return font;
 }
 
+function canDrawText(font: LoadedFont, text: string): boolean {
+  return Array.from(text).every((character) => font.codePoints.has(character.codePointAt(0) ?? 0));
+}
+
 function chooseFont(grapheme: string, weight: FontWeight): FontRun {
-  const codePoints = Array.from(grapheme, (character) => character.codePointAt(0) ?? 0);
   for (const family of FONT_FAMILIES) {
     const font = loadFont(family, weight);
-    if (codePoints.every((codePoint) => font.codePoints.has(codePoint))) return { text: grapheme, font };
+    if (canDrawText(font, grapheme)) return { text: grapheme, font };
   }
   return chooseFont(MISSING_GLYPH, weight);
 }
@@ -64,13 +67,16 @@ export function splitGraphemes(text: string): string[] {
 
 /** Splits `text` into runs that one font can draw, because PDFKit has no font fallback. */
 export function splitFontRuns(text: string, weight: FontWeight): FontRun[] {
+  const preferredFont = loadFont(FONT_FAMILIES[0], weight);
+  if (canDrawText(preferredFont, text)) return [{ text, font: preferredFont }];
+
   const graphemeRuns = splitGraphemes(text).map((grapheme) => chooseFont(grapheme, weight));
   const runs: FontRun[] = [];
   for (const [index, graphemeRun] of graphemeRuns.entries()) {
     const lastRun = runs.at(-1);
     // A space between two Jawi words must stay in their run, which is laid out right to left as a whole.
-    const font = graphemeRun.text === ' ' ? graphemeRuns[index + 1]?.font : graphemeRun.font;
-    if (lastRun && lastRun.font === font) lastRun.text += graphemeRun.text;
+    const isInnerSpace = graphemeRun.text === ' ' && graphemeRuns[index + 1]?.font === lastRun?.font;
+    if (lastRun && (isInnerSpace || lastRun.font === graphemeRun.font)) lastRun.text += graphemeRun.text;
     else runs.push({ ...graphemeRun });
   }
   return runs;

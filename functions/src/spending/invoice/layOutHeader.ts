@@ -16,6 +16,8 @@ import { type Block, type Cell, layOutRow, type Paragraph, stackBlocks } from '.
 
 const LOGO_SIZE = 46;
 const TITLE_WIDTH = 130;
+const PARTY_WIDTH = 174;
+const TOTAL_WIDTH = 116;
 /** The leaf of the app icon, in a 100 by 100 box. */
 const LOGO_PATH =
   'M20 88V50C20 24 38 9 62 9h20a3 3 0 0 1 3 3v16c0 25-17 42-42 42h-9v18a7 7 0 0 1-14 0z' +
@@ -113,25 +115,37 @@ function listPartyParagraphs(label: string, [name = '', ...details]: string[]): 
   ];
 }
 
-function layOutBuyer(context: InvoiceContext): Block {
+function layOutBuyerAndTotal(context: InvoiceContext): Block {
   const { document, order, getLabel } = context;
   const { buyer, addressSnapshot: address } = order;
   const buyerTexts = buyer
     ? [buyer.companyName ?? '', formatRegNo(context, buyer.regNo), buyer.name, formatPhoneNumber(buyer.phone)]
     : [getLabel('deletedBuyer')];
-  const columns = [listPartyParagraphs(getLabel('buyer'), buyerTexts.filter(Boolean))];
-  if (address) {
-    const addressTexts = [
-      address.label,
-      address.line1,
-      `${address.postcode} ${address.city}, ${address.state}`,
-    ];
-    columns.push(listPartyParagraphs(getLabel('deliveryAddress'), addressTexts));
-  }
-  return layOutRow(document, divideIntoColumns(columns));
+  const addressTexts = address && [
+    address.label,
+    address.line1,
+    `${address.postcode} ${address.city}, ${address.state}`,
+  ];
+  const totalParagraphs = [
+    { text: getLabel('total'), style: STYLES.caption },
+    { text: context.formatMoney(order.totalSen), style: STYLES.heading },
+  ];
+  return layOutRow(document, [
+    {
+      x: LEFT + INSET,
+      width: PARTY_WIDTH,
+      paragraphs: listPartyParagraphs(getLabel('buyer'), buyerTexts.filter(Boolean)),
+    },
+    {
+      x: LEFT + 2 * INSET + PARTY_WIDTH,
+      width: PARTY_WIDTH,
+      paragraphs: addressTexts ? listPartyParagraphs(getLabel('deliveryAddress'), addressTexts) : [],
+    },
+    { x: RIGHT - INSET - TOTAL_WIDTH, width: TOTAL_WIDTH, align: 'right', paragraphs: totalParagraphs },
+  ]);
 }
 
-/** The top of the first page: shop, title, dates, payment status, buyer and address. */
+/** The top of the first page: shop, title, dates, payment status, buyer, address and total. */
 export function layOutHeader(context: InvoiceContext): Block {
-  return stackBlocks([layOutTitle(context), layOutFacts(context), layOutBuyer(context)], SECTION_GAP);
+  return stackBlocks([layOutTitle(context), layOutFacts(context), layOutBuyerAndTotal(context)], SECTION_GAP);
 }

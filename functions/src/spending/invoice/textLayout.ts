@@ -29,10 +29,13 @@ export interface Block {
 /** The distance from the middle of a line down to its baseline, as a fraction of the font size. */
 const BASELINE_OFFSET_RATIO = 0.36;
 
-const wordSegmenter = new Intl.Segmenter('en', { granularity: 'word' });
+/** After a space, and after Chinese text unless punctuation or a space follows. */
+const LINE_BREAK_OPPORTUNITY = /(?<= )|(?<=[\p{Script=Han}，、。])(?![\p{Punctuation} ])/u;
 
-/** Without `features`, PDFKit shapes each word alone and puts right-to-left words in the wrong order. */
 function getShapingOptions(text: string): PDFKit.Mixins.TextOptions {
+  // Tabular figures line up the decimal points of a column.
+  if (/^[\d,]+\.\d+$/.test(text)) return { features: ['tnum'] };
+  // Without `features`, PDFKit shapes each word alone and puts right-to-left words in the wrong order.
   return /\p{Script=Arabic}/u.test(text) ? { features: [] } : {};
 }
 
@@ -53,15 +56,6 @@ function measureLine(document: PDFKit.PDFDocument, text: string, style: TextStyl
   return { runs, style, width: runs.reduce((totalWidth, { width }) => totalWidth + width, 0) };
 }
 
-/** Each word keeps the punctuation and spaces that follow it, so that no line starts with them. */
-function splitWords(text: string): string[] {
-  const words: string[] = [];
-  for (const { segment, isWordLike } of wordSegmenter.segment(text)) {
-    words.push(isWordLike ? segment : (words.pop() ?? '') + segment);
-  }
-  return words;
-}
-
 function wrapParagraph(document: PDFKit.PDFDocument, { text, style }: Paragraph, maxWidth: number) {
   const measure = (lineText: string) => measureLine(document, lineText.trim(), style);
   const normalizedText = normalizeText(text);
@@ -70,9 +64,9 @@ function wrapParagraph(document: PDFKit.PDFDocument, { text, style }: Paragraph,
   if (singleLine.width <= maxWidth) return [singleLine];
 
   const fitsOnLine = (lineText: string) => measure(lineText).width <= maxWidth;
-  const tokens = splitWords(normalizedText).flatMap((word) =>
-    fitsOnLine(word) ? word : splitGraphemes(word),
-  );
+  const tokens = normalizedText
+    .split(LINE_BREAK_OPPORTUNITY)
+    .flatMap((word) => (fitsOnLine(word) ? word : splitGraphemes(word)));
   const lineTexts: string[] = [];
   for (const token of tokens) {
     const lastLineText = lineTexts.pop() ?? '';

@@ -6,6 +6,7 @@ import { useMutation } from '../../hooks/useMutation';
 import { useTranslation } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
 import { Button, showToast, useFailureToast } from '../ui';
+import { convertToSharedFile } from './convertToSharedFile';
 
 type InvoiceButtonProps = { order: Pick<Order, 'id' | 'status'> } & Pick<
   ComponentProps<typeof Button>,
@@ -20,10 +21,7 @@ export function InvoiceButton({ order, ...buttonProps }: InvoiceButtonProps) {
   const { submit, isSubmitting } = useMutation(
     async () => {
       const result = await callFunction('exportInvoice', { orderId: order.id, locale });
-      if (result.kind === 'ok') {
-        const { fileName, mimeType, base64 } = result;
-        await shareFile({ fileName, mimeType, content: base64, encoding: 'base64' });
-      }
+      if (result.kind === 'ok') await shareFile(convertToSharedFile(result));
       return result;
     },
     (result) => {
