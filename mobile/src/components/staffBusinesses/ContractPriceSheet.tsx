@@ -11,7 +11,7 @@ import { useMutation } from '../../hooks/useMutation';
 import { useTranslation } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
 import { selectProductById, useAppSelector } from '../../store';
-import { Button, Column, FormTextField, Sheet, showToast, useForm } from '../ui';
+import { Button, Column, FormTextField, Sheet, SheetDiscardGuard, showToast, useForm } from '../ui';
 
 function createPriceFormSchema(product: Product) {
   return z.object({
@@ -93,6 +93,7 @@ function ContractPriceForm({ userId, product, savedPriceSen, onClose }: Contract
         selectTextOnFocus
         onSubmitEditing={form.submitForm}
       />
+      <SheetDiscardGuard hasUnsavedEdits={form.dirty} />
       <Column gap="sm">
         <Button
           label={t('common.actions.save')}

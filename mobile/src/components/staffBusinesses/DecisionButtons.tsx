@@ -10,7 +10,17 @@ import { z } from 'zod';
 import { useMutation } from '../../hooks/useMutation';
 import { useTranslation } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
-import { Button, Column, FormTextField, Row, Sheet, showToast, Text, useForm } from '../ui';
+import {
+  Button,
+  Column,
+  FormTextField,
+  Row,
+  Sheet,
+  SheetDiscardGuard,
+  showToast,
+  Text,
+  useForm,
+} from '../ui';
 
 const reasonFormSchema = z.object({ reason: rejectionReasonSchema });
 
@@ -46,6 +56,7 @@ function ReasonForm({ decision, isSubmitting, onSubmit }: ReasonFormProps) {
         isLoading={isSubmitting}
         onPress={form.submitForm}
       />
+      <SheetDiscardGuard hasUnsavedEdits={form.dirty} />
     </Column>
   );
 }

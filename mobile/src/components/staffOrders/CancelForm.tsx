@@ -10,7 +10,16 @@ import { z } from 'zod';
 import { useMutation } from '../../hooks/useMutation';
 import { useTranslation } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
-import { Banner, Button, Checkbox, Column, FormTextField, showToast, useForm } from '../ui';
+import {
+  Banner,
+  Button,
+  Checkbox,
+  Column,
+  FormTextField,
+  SheetDiscardGuard,
+  showToast,
+  useForm,
+} from '../ui';
 import { describeRefusal } from './orderTexts';
 
 const cancelFormSchema = z.object({ reason: cancellationReasonSchema, shouldRestock: z.boolean() });
@@ -72,6 +81,7 @@ export function CancelForm({ order, onDone }: { order: Order; onDone: () => void
           onPress={onDone}
         />
       </Column>
+      <SheetDiscardGuard hasUnsavedEdits={form.dirty} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { useTranslation } from '../../i18n';
 import { typedSenSchema } from '../staffCatalog/typedFieldSchemas';
-import { type Form, FormTextField } from '../ui';
+import { type Form, FormTextField, SheetDiscardGuard } from '../ui';
 
 export type MoneyValues = { amountSen: string; transactionId: string };
 
@@ -42,6 +42,7 @@ export function MoneyFields({ form, amountLabel }: { form: Form<MoneyValues>; am
         autoCorrect={false}
         returnKeyType="done"
       />
+      <SheetDiscardGuard hasUnsavedEdits={form.dirty} />
     </>
   );
 }

@@ -9,7 +9,7 @@ import { NameFields } from '../staffCatalog/NameFields';
 import { PhotoUploadStatus } from '../staffCatalog/PhotoUploadStatus';
 import { fillLocalizedText, namesFormSchema } from '../staffCatalog/productFormValues';
 import { usePhotoUpload } from '../staffCatalog/usePhotoUpload';
-import { Button, Row, Sheet, showToast, useForm } from '../ui';
+import { Button, Row, Sheet, SheetDiscardGuard, showToast, useForm } from '../ui';
 
 const categoryFormSchema = categoryFieldsSchema.extend({ names: namesFormSchema });
 
@@ -70,6 +70,7 @@ function CategoryForm({ category, onDelete, onClose }: CategoryFormProps) {
         onPress={form.submitForm}
       />
       {onDelete && <Button label={t('staffShop.categories.delete')} variant="danger" onPress={onDelete} />}
+      <SheetDiscardGuard hasUnsavedEdits={form.dirty || hasPendingPhoto} />
     </>
   );
 }

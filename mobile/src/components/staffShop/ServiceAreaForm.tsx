@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { useTranslation } from '../../i18n';
 import { FormPriceField } from '../staffCatalog/NumberFields';
 import { typedSenSchema } from '../staffCatalog/typedFieldSchemas';
-import { Button, FormTextField, SwitchRow, useForm } from '../ui';
+import { Button, FormTextField, SheetDiscardGuard, SwitchRow, useForm } from '../ui';
 
 export type ServiceAreaTerms = Omit<ServiceArea, 'postcode'>;
 
@@ -66,6 +66,7 @@ export function ServiceAreaForm({ initialTerms, hasTownField, submitLabel, onSub
         onChange={(codAllowed) => void form.setFieldValue('codAllowed', codAllowed)}
       />
       <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submitForm} />
+      <SheetDiscardGuard hasUnsavedEdits={form.dirty} />
     </>
   );
 }

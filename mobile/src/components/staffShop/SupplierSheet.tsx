@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { useMutation } from '../../hooks/useMutation';
 import { useTranslation } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
-import { Button, FormTextField, Sheet, type TextInputHandle, useForm } from '../ui';
+import { Button, FormTextField, Sheet, SheetDiscardGuard, type TextInputHandle, useForm } from '../ui';
 
 interface SupplierFormProps {
   /** Undefined for a new supplier. */
@@ -49,6 +49,7 @@ function SupplierForm({ supplier, onClose }: SupplierFormProps) {
         onSubmitEditing={form.submitForm}
       />
       <Button label={t('common.actions.save')} isLoading={isSubmitting} onPress={form.submitForm} />
+      <SheetDiscardGuard hasUnsavedEdits={form.dirty} />
     </>
   );
 }

@@ -1,10 +1,11 @@
-import { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { createContext, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durationsMs, spacing } from '../../theme';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+import { SheetGuardContext, useSheetGuard } from './useSheetGuard';
 
 const ANIMATION_CONFIG = { duration: durationsMs.transition };
 
@@ -32,6 +33,8 @@ function PresentedSheet({ isOpen, onClose, title, subtitle, children, footer }: 
   const insets = useSafeAreaInsets();
   const [phase, setPhase] = useState<'opening' | 'open'>('opening');
   const modalRef = useRef<BottomSheetModal>(null);
+  const guard = useSheetGuard(isOpen, onClose);
+  const { isGuarded, blockClose, requestClose } = guard;
   // The library calls the handlers that it had when an animation began, so they read the current state from here.
   const closeWhileOpenRef = useRef<(() => void) | null>(null);
 
@@ -51,11 +54,18 @@ function PresentedSheet({ isOpen, onClose, title, subtitle, children, footer }: 
   useEffect(() => {
     if (!isOpen) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      requestClose();
       return true;
     });
     return () => subscription.remove();
-  }, [isOpen, onClose]);
+  }, [isOpen, requestClose]);
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <SheetBackdrop {...backdropProps} onPress={isGuarded ? blockClose : undefined} />
+    ),
+    [isGuarded, blockClose],
+  );
 
   function handleSnap(snapIndex: number) {
     if (snapIndex < 0) return;
@@ -74,7 +84,8 @@ function PresentedSheet({ isOpen, onClose, title, subtitle, children, footer }: 
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       animationConfigs={ANIMATION_CONFIG}
-      backdropComponent={SheetBackdrop}
+      enablePanDownToClose={!isGuarded}
+      backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       accessible={null}
@@ -86,13 +97,15 @@ function PresentedSheet({ isOpen, onClose, title, subtitle, children, footer }: 
         aria-modal
         aria-label={title}
         aria-hidden={!isOpen}
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={requestClose}
         style={{ flex: 1, pointerEvents: isOpen ? 'auto' : 'none' }}
       >
         <SheetPhaseContext value={phase}>
-          <SheetContent title={title} subtitle={subtitle} onClose={onClose} footer={footer}>
-            {children}
-          </SheetContent>
+          <SheetGuardContext value={guard}>
+            <SheetContent title={title} subtitle={subtitle} onClose={requestClose} footer={footer}>
+              {children}
+            </SheetContent>
+          </SheetGuardContext>
         </SheetPhaseContext>
       </View>
     </BottomSheetModal>

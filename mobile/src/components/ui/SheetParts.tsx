@@ -8,10 +8,17 @@ import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 
 // The library's default parts carry English accessibility labels; the sheet's Close button replaces them.
 
-export function SheetBackdrop(backdropProps: BottomSheetBackdropProps) {
+interface SheetBackdropProps extends BottomSheetBackdropProps {
+  /** When set, a press calls it and leaves the sheet open. */
+  onPress?: () => void;
+}
+
+export function SheetBackdrop({ onPress, ...backdropProps }: SheetBackdropProps) {
   return (
     <BottomSheetBackdrop
       {...backdropProps}
+      onPress={onPress}
+      pressBehavior={onPress ? 0 : 'close'}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessible={null}

@@ -21,6 +21,7 @@ export { SectionHeading } from './SectionHeading';
 export { SegmentedControl } from './SegmentedControl';
 export { SelectField, SelectSheet, type SelectOption } from './SelectField';
 export { Sheet } from './Sheet';
+export { SheetDiscardGuard } from './SheetDiscardGuard';
 export { Skeleton, SkeletonGroup, SkeletonList } from './Skeleton';
 export { Column, Row } from './Stack';
 export { Stepper, type StepperProps } from './Stepper';

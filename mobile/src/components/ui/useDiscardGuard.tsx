@@ -1,11 +1,9 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useTranslation } from '../../i18n';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 /** Asks before the screen is removed while `hasUnsavedEdits`. The screen must render `discardSheet`. */
 export function useDiscardGuard(hasUnsavedEdits: boolean) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isRemovalAllowedRef = useRef(false);
@@ -26,15 +24,10 @@ export function useDiscardGuard(hasUnsavedEdits: boolean) {
       isRemovalAllowedRef.current = true;
     },
     discardSheet: (
-      <ConfirmSheet
+      <DiscardSheet
         isOpen={blockedAction !== null}
         onClose={() => setBlockedAction(null)}
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
-        isDestructive
-        onConfirm={discardEdits}
+        onDiscard={discardEdits}
       />
     ),
   };
