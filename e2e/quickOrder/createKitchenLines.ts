@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import type { Product, Unit } from '@petik/domain';
 
 import { readSeedProductRows } from '../../dev/seed/readSeedProducts';
-import type { TestData } from '../support';
+import { database, type TestData } from '../support';
 
 export interface KitchenLine {
   product: Product;
@@ -33,23 +33,32 @@ const WRITTEN_AMOUNTS = [
 ] as const satisfies { locale: string; qty: number; textByUnit: Record<Unit, string> }[];
 
 /** Creates 25 products named after the seed's. A brand word of letters only keeps the names unique and parseable. */
-export function createKitchenLines(data: TestData): Promise<KitchenLine[]> {
+export async function createKitchenLines(data: TestData): Promise<KitchenLine[]> {
   const brand = String.fromCharCode(...Array.from({ length: 8 }, () => randomInt(97, 123)));
   const rows = readSeedProductRows()
     .filter((_, index) => index % 2 === 0)
     .slice(0, LINE_COUNT);
 
-  return Promise.all(
-    rows.map(async (row, index) => {
-      const names = {
-        en: `${row.names.en} ${brand}`,
-        ms: `${row.names.ms} ${brand}`,
-        zh: `${brand} ${row.names.zh}`,
-      };
-      const product = await data.createProduct({ names, unit: row.unit });
-      const { locale, qty, textByUnit } =
-        WRITTEN_AMOUNTS[index % WRITTEN_AMOUNTS.length] ?? WRITTEN_AMOUNTS[0];
-      return { product, qty, text: `${index + 1}. ${names[locale]} ${textByUnit[row.unit]}` };
-    }),
-  );
+  const template = await data.createProduct();
+  const lines = rows.map((row, index) => {
+    const names = {
+      en: `${row.names.en} ${brand}`,
+      ms: `${row.names.ms} ${brand}`,
+      zh: `${brand} ${row.names.zh}`,
+    };
+    const product = { ...template, id: `${template.id}-${row.slug}`, names, unit: row.unit };
+    const { locale, qty, textByUnit } = WRITTEN_AMOUNTS[index % WRITTEN_AMOUNTS.length] ?? WRITTEN_AMOUNTS[0];
+    return { product, qty, text: `${index + 1}. ${names[locale]} ${textByUnit[row.unit]}` };
+  });
+
+  // Batches, because the emulator updates every open catalog listener after each commit.
+  const creation = database.firestore.batch();
+  const deletion = database.firestore.batch();
+  for (const { product } of lines) {
+    creation.create(database.products.doc(product.id), product);
+    deletion.delete(database.products.doc(product.id));
+  }
+  data.addCleanup(() => deletion.commit());
+  await creation.commit();
+  return lines;
 }
