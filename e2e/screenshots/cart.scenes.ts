@@ -81,7 +81,7 @@ scene('cart without a catalog', async ({ data, openApp, capture }) => {
 
   await network.failQueries('products');
   await goTo('/Tabs/Cart');
-  await expect(page.getByText(t('cart.totals.notServed'))).toBeVisible();
+  await expect(page.getByText(t('catalog.address.notServed'))).toBeVisible();
   await capture('cart-error');
 });
 

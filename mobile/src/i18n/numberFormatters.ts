@@ -19,6 +19,7 @@ export function createNumberFormatters(locale: Locale, t: Translate) {
 
   return {
     formatMoney,
+    formatFee: (feeSen: number) => (feeSen === 0 ? t('common.free') : formatMoney(feeSen)),
     formatNumber,
     formatUnit,
     formatUnitPrice: (priceSen: number, unit: Unit) => `${formatMoney(priceSen)} / ${formatUnit(unit)}`,

@@ -2,6 +2,7 @@ import { DEFAULT_SHOP_SETTINGS, type Category, type Product, type ShopSettings }
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
+import { serverTimeReceived } from './clockSlice';
 import { sessionStarted } from './sessionEvents';
 
 type CatalogState = {
@@ -61,11 +62,16 @@ export const catalogSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(sessionStarted, (state, { payload: { storedData } }) => {
-      if (storedData.productSnapshot) applySnapshot(state, storedData.productSnapshot);
-      state.categories = storedData.categories ?? null;
-      state.shopSettings = storedData.shopSettings ?? null;
-    }),
+    builder
+      .addCase(sessionStarted, (state, { payload: { storedData } }) => {
+        if (storedData.productSnapshot) applySnapshot(state, storedData.productSnapshot);
+        state.categories = storedData.categories ?? null;
+        state.shopSettings = storedData.shopSettings ?? null;
+      })
+      .addCase(serverTimeReceived, (state, { payload }) => {
+        // A snapshot that arrived before the offset was measured has the time of the device's clock.
+        if (state.isFromServer && !state.hasListenerFailed) state.updatedAt = payload.serverNowMs;
+      }),
   selectors: {
     selectProductIds: (state) => state.productIds,
     selectProductsById: (state) => state.productById,

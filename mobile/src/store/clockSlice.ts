@@ -10,11 +10,14 @@ export const clockSlice = createSlice({
     clockOffsetMeasured(state, { payload: offsetMs }: PayloadAction<number>) {
       state.offsetMs = offsetMs;
     },
+    serverTimeReceived(state, { payload }: PayloadAction<{ serverNowMs: number; deviceNowMs: number }>) {
+      state.offsetMs = payload.serverNowMs - payload.deviceNowMs;
+    },
   },
   selectors: { selectClockOffsetMs: (state) => state.offsetMs },
 });
 
-export const { clockOffsetMeasured } = clockSlice.actions;
+export const { clockOffsetMeasured, serverTimeReceived } = clockSlice.actions;
 export const { selectClockOffsetMs } = clockSlice.selectors;
 
 export const getServerNowMs = (): AppThunk<number> => (_, getState) =>
@@ -25,5 +28,6 @@ export const synchronizeClock =
   async (dispatch, _, { callFunction }) => {
     const result = await callFunction('getServerTime', {});
     // Measured against the response's arrival, not the round trip's midpoint, which a cold start would skew.
-    if (result.kind === 'ok') dispatch(clockOffsetMeasured(result.nowMs - Date.now()));
+    if (result.kind === 'ok')
+      dispatch(serverTimeReceived({ serverNowMs: result.nowMs, deviceNowMs: Date.now() }));
   };

@@ -7,10 +7,11 @@ import {
   selectChosenServiceArea,
   useAppSelector,
 } from '../../store';
+import { useAddressChooser } from '../catalog/useAddressChooser';
 import { AmountRow, Banner, Divider, Panel, Text } from '../ui';
 
-function DeliveryFeeRow() {
-  const { t, formatMoney } = useTranslation();
+function DeliveryFeeRow({ onChangeAddress }: { onChangeAddress: () => void }) {
+  const { t, formatFee } = useTranslation();
   const address = useAppSelector(selectChosenAddress);
   const serviceArea = useAppSelector(selectChosenServiceArea);
 
@@ -27,15 +28,16 @@ function DeliveryFeeRow() {
     return (
       <Banner
         tone="warning"
-        title={t('cart.totals.notServed')}
+        title={t('catalog.address.notServed')}
         message={`${address.label} · ${address.postcode}`}
+        action={{ label: t('checkout.address.change'), onPress: onChangeAddress }}
       />
     );
   }
   return (
     <AmountRow
       label={t('cart.totals.deliveryTo', { postcode: address.postcode })}
-      amount={serviceArea.deliveryFeeSen === 0 ? t('common.free') : formatMoney(serviceArea.deliveryFeeSen)}
+      amount={formatFee(serviceArea.deliveryFeeSen)}
     />
   );
 }
@@ -43,11 +45,12 @@ function DeliveryFeeRow() {
 export function CartTotals({ summary }: { summary: CartSummary }) {
   const { t, formatMoney } = useTranslation();
   const totalSen = useAppSelector(selectCartTotalSen);
+  const { chooseAddress, addressSheet } = useAddressChooser();
 
   return (
     <Panel gap="sm">
       <AmountRow label={t('common.subtotal')} amount={formatMoney(summary.subtotalSen)} />
-      <DeliveryFeeRow />
+      <DeliveryFeeRow onChangeAddress={chooseAddress} />
       <Divider />
       <AmountRow isTotal label={t('common.total')} amount={formatMoney(totalSen)} />
       {summary.savingSen > 0 && (
@@ -55,6 +58,7 @@ export function CartTotals({ summary }: { summary: CartSummary }) {
           {t('cart.totals.saving', { amount: formatMoney(summary.savingSen) })}
         </Text>
       )}
+      {addressSheet}
     </Panel>
   );
 }

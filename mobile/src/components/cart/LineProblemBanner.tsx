@@ -1,7 +1,14 @@
-import { getMaxOrderQty, roundUpToStep, type EvaluatedCartLine, type LineProblem } from '@petik/domain';
+import {
+  findReachedTier,
+  getMaxOrderQty,
+  roundUpToStep,
+  type EvaluatedCartLine,
+  type LineProblem,
+} from '@petik/domain';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 
+import { useBuyerTerms } from '../../hooks/useBuyerTerms';
 import { useRemoveCartLines } from '../../hooks/useRemoveCartLines';
 import { useSetCartQty } from '../../hooks/useSetCartQty';
 import { useTranslation } from '../../i18n';
@@ -13,8 +20,9 @@ type Props = { evaluatedLine: EvaluatedCartLine; problem: LineProblem };
 /** Says what stops a line from being ordered, and offers the one tap that fixes it. */
 export function LineProblemBanner({ evaluatedLine, problem }: Props) {
   const { line, product } = evaluatedLine;
-  const { t, formatMoney, formatNumber, formatQty } = useTranslation();
+  const { t, formatMoney, formatNumber, formatQty, formatUnitPrice } = useTranslation();
   const dispatch = useAppDispatch();
+  const buyerTerms = useBuyerTerms(line.productId);
   const setCartQty = useSetCartQty();
   const removeCartLines = useRemoveCartLines();
 
@@ -45,10 +53,24 @@ export function LineProblemBanner({ evaluatedLine, problem }: Props) {
 
   const validQty = Math.min(roundUpToStep(line.qty, product.qtyStep), getMaxOrderQty(product));
   const limitQty = problem.kind === 'invalidQty' ? problem.qtyStep : problem.maxQty;
+  const problemText = t(`cart.problem.${problem.kind}`, { qty: formatQty(limitQty, product.unit) });
+  const { unitPriceSen } = findReachedTier({ product, qty: validQty, ...buyerTerms });
+  // A quantity edit accepts the price of its tier, so a fix that drops a tier says so first.
+  const texts =
+    unitPriceSen > evaluatedLine.unitPriceSen
+      ? {
+          title: problemText,
+          message: t('cart.problem.higherPrice', {
+            qty: formatQty(validQty, product.unit),
+            unitPrice: formatUnitPrice(unitPriceSen, product.unit),
+          }),
+        }
+      : { message: problemText };
+
   return (
     <Banner
       tone="danger"
-      message={t(`cart.problem.${problem.kind}`, { qty: formatQty(limitQty, product.unit) })}
+      {...texts}
       action={{
         label: t('cart.changeQty', { qty: formatNumber(validQty) }),
         onPress: () => setCartQty(line.productId, validQty),

@@ -10,10 +10,10 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../store';
-import { Button, Column, OptionRow, Sheet, Text } from '../ui';
+import { Button, Column, OptionRow, Sheet } from '../ui';
 
 export function DeliveryAddressSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
-  const { t, formatMoney } = useTranslation();
+  const { t, formatFee } = useTranslation();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const addresses = useAppSelector(selectAddresses);
@@ -25,8 +25,7 @@ export function DeliveryAddressSheet({ isOpen, onClose }: { isOpen: boolean; onC
     const serviceArea = serviceAreaByPostcode[postcode];
     if (serviceArea === undefined) return addressText;
     if (serviceArea === null) return `${addressText}\n${t('catalog.address.notServed')}`;
-    const fee = serviceArea.deliveryFeeSen === 0 ? t('common.free') : formatMoney(serviceArea.deliveryFeeSen);
-    return `${addressText}\n${t('common.deliveryFee')} · ${fee}`;
+    return `${addressText}\n${t('common.deliveryFee')} · ${formatFee(serviceArea.deliveryFeeSen)}`;
   }
 
   function chooseAddress(addressId: string) {
@@ -52,40 +51,24 @@ export function DeliveryAddressSheet({ isOpen, onClose }: { isOpen: boolean; onC
       footer={
         <>
           {addresses.length < MAX_ADDRESS_COUNT && (
-            <Button
-              label={t('catalog.address.add')}
-              icon={Plus}
-              variant={addresses.length === 0 ? 'primary' : 'secondary'}
-              onPress={addAddress}
-            />
+            <Button label={t('catalog.address.add')} icon={Plus} variant="secondary" onPress={addAddress} />
           )}
-          {addresses.length > 0 && (
-            <Button
-              label={t('catalog.address.manage')}
-              variant="link"
-              size="small"
-              onPress={manageAddresses}
-            />
-          )}
+          <Button label={t('catalog.address.manage')} variant="link" size="small" onPress={manageAddresses} />
         </>
       }
     >
-      {addresses.length === 0 ? (
-        <Text color="textSecondary">{t('catalog.address.empty')}</Text>
-      ) : (
-        <Column gap="sm" role="radiogroup" aria-label={t('catalog.address.title')}>
-          {addresses.map((address) => (
-            <OptionRow
-              key={address.id}
-              title={address.label}
-              subtitle={describeAddress(address)}
-              isSelected={address.id === chosenAddress?.id}
-              isDisabled={serviceAreaByPostcode[address.postcode] === null}
-              onPress={() => chooseAddress(address.id)}
-            />
-          ))}
-        </Column>
-      )}
+      <Column gap="sm" role="radiogroup" aria-label={t('catalog.address.title')}>
+        {addresses.map((address) => (
+          <OptionRow
+            key={address.id}
+            title={address.label}
+            subtitle={describeAddress(address)}
+            isSelected={address.id === chosenAddress?.id}
+            isDisabled={serviceAreaByPostcode[address.postcode] === null}
+            onPress={() => chooseAddress(address.id)}
+          />
+        ))}
+      </Column>
     </Sheet>
   );
 }

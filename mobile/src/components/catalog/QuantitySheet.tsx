@@ -2,6 +2,7 @@ import { getMaxOrderQty, parseTypedQty, type Product } from '@petik/domain';
 import { useState } from 'react';
 import { useTranslation } from '../../i18n';
 import { Button, Row, Sheet, TextField } from '../ui';
+import { LinePriceRow } from './LinePriceRow';
 import { describeQtyProblem } from './qtyMessages';
 
 const MAX_QTY_TEXT_LENGTH = 12;
@@ -31,13 +32,15 @@ function QuantityForm({ product, qty, canRemove, onSubmit }: QuantityFormProps) 
   const translation = useTranslation();
   const { t, formatQty, formatUnit } = translation;
   const [qtyText, setQtyText] = useState(String(qty));
-  const [error, setError] = useState<string | null>(null);
+  const [isProblemShown, setIsProblemShown] = useState(false);
+  const typedQty = parseTypedQty(qtyText);
+  const problem = describeQtyProblem(product, typedQty, translation);
+  const validQty = problem === null ? typedQty : null;
 
   function submitQty() {
-    const typedQty = parseTypedQty(qtyText);
-    const problem = canRemove && typedQty === 0 ? null : describeQtyProblem(product, typedQty, translation);
-    setError(problem);
-    if (problem === null && typedQty !== null) onSubmit(typedQty);
+    if (validQty !== null) onSubmit(validQty);
+    else if (canRemove && typedQty === 0) onSubmit(0);
+    else setIsProblemShown(true);
   }
 
   return (
@@ -47,20 +50,21 @@ function QuantityForm({ product, qty, canRemove, onSubmit }: QuantityFormProps) 
         value={qtyText}
         onChangeText={(text) => {
           setQtyText(text);
-          setError(null);
+          setIsProblemShown(false);
         }}
         suffix={formatUnit(product.unit)}
         hint={t('catalog.qty.limits', {
           step: formatQty(product.qtyStep, product.unit),
           max: formatQty(getMaxOrderQty(product), product.unit),
         })}
-        error={error ?? undefined}
+        error={isProblemShown && problem !== null ? problem : undefined}
         inputMode={Number.isInteger(product.qtyStep) ? 'numeric' : 'decimal'}
         maxLength={MAX_QTY_TEXT_LENGTH}
         autoFocus
         selectTextOnFocus
         onSubmitEditing={submitQty}
       />
+      <LinePriceRow product={product} qty={validQty} />
       <Row>
         {canRemove && (
           <Button label={t('common.actions.remove')} variant="secondary" onPress={() => onSubmit(0)} />

@@ -1,4 +1,4 @@
-import { buildProduct } from '@petik/domain/testing';
+import { buildBusinessProfile, buildProduct } from '@petik/domain/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../testing';
 import { QuantityStepper } from './QuantityStepper';
@@ -68,4 +68,20 @@ it.each([
 
   expect(onChange).not.toHaveBeenCalled();
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+it('prices the quantity in the keypad as it is typed', async () => {
+  const { user } = await renderScreen(
+    () => <QuantityStepper product={buildProduct()} qty={9} onChange={jest.fn()} />,
+    {
+      businessProfile: buildBusinessProfile({ status: 'approved' }),
+    },
+  );
+  await user.press(screen.getByRole('button', { name: /Type an amount/ }));
+  expect(await screen.findByText('RM 31.50')).toBeOnTheScreen();
+
+  await fireEvent.changeText(screen.getByLabelText('Quantity'), '10');
+
+  expect(screen.getByText('Wholesale · RM 2.80 / kg')).toBeOnTheScreen();
+  expect(screen.getByText('RM 28.00')).toBeOnTheScreen();
 });

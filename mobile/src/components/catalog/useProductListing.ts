@@ -1,11 +1,13 @@
 import { getMalaysiaDate } from '@petik/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { useServices } from '../../services/ServicesContext';
 import {
   selectCatalogUpdatedAt,
   selectIsCatalogFromServer,
   selectProductIds,
   selectProducts,
+  selectProductsById,
   useAppStore,
   type RootState,
 } from '../../store';
@@ -24,9 +26,13 @@ function hasCatalogCaughtUp(previousState: RootState, state: RootState): boolean
   );
 }
 
-/** Takes the listing when the screen gains focus. After that a live update can only append to it. */
+/**
+ * Takes the listing when the screen gains focus, and from the first snapshot after the app returns from the
+ * background. In between, a live update can only append to it.
+ */
 export function useProductListing() {
   const store = useAppStore();
+  const { onForeground } = useServices();
   const [listing, setListing] = useState(() => takeListing(store.getState()));
 
   const refreshListing = useCallback(() => {
@@ -37,18 +43,29 @@ export function useProductListing() {
   useFocusEffect(
     useCallback(() => {
       let previousState = store.getState();
+      let isAwaitingSnapshot = false;
       refreshListing();
 
-      return store.subscribe(() => {
+      const unsubscribeFromForeground = onForeground(() => {
+        isAwaitingSnapshot = true;
+      });
+      const unsubscribeFromStore = store.subscribe(() => {
         const state = store.getState();
-        if (hasCatalogCaughtUp(previousState, state)) {
+        const hasSnapshotArrived = selectProductsById(previousState) !== selectProductsById(state);
+        if ((isAwaitingSnapshot && hasSnapshotArrived) || hasCatalogCaughtUp(previousState, state)) {
+          isAwaitingSnapshot = false;
           refreshListing();
         } else if (selectProductIds(previousState) !== selectProductIds(state)) {
           setListing((current) => appendNewProducts(current, selectProducts(state)));
         }
         previousState = state;
       });
-    }, [store, refreshListing]),
+
+      return () => {
+        unsubscribeFromForeground();
+        unsubscribeFromStore();
+      };
+    }, [store, onForeground, refreshListing]),
   );
 
   return { listing, refreshListing };

@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useContext, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -9,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { reserveToastClearance } from './toastClearance';
 
 /** Leaves room for the error message under a focused field. */
 const FOCUSED_FIELD_MARGIN = 48;
@@ -50,6 +52,14 @@ export function Screen({
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const bodyStyle = [styles.body, surface === 'panel' && styles.padded];
   const frameStyle = [styles.flexible, header !== null && styles.belowHeader];
+  const footerClearance = footer ? footerHeight - bottomInset : 0;
+
+  useFocusEffect(
+    useCallback(
+      () => reserveToastClearance({ tabBarHeight: tabBarHeight ?? 0, footerHeight: footerClearance }),
+      [tabBarHeight, footerClearance],
+    ),
+  );
 
   const top = (
     <>

@@ -2,18 +2,18 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { AccessibilityInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useToastClearance } from './toastClearance';
 import { Touchable } from './Touchable';
 
 const MESSAGE_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 7000;
-/** Clears a tab bar with a footer above it, so that a toast never covers the main action. */
-const BOTTOM_OFFSET = 148;
 
 const iconByTone = { info: Info, success: CircleCheck, error: CircleAlert };
 
@@ -33,11 +33,20 @@ export function showToast(content: ToastContent): void {
   });
 }
 
+function useBottomOffset(): number {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const { tabBarHeight, footerHeight } = useToastClearance();
+
+  return Math.max(insets.bottom, keyboardHeight, tabBarHeight) + footerHeight + spacing.md;
+}
+
 function ToastCard({ message, tone = 'info', action }: ToastContent) {
   const styles = useStyles();
+  const marginBottom = useBottomOffset();
 
   return (
-    <Row gap="md" style={styles.card}>
+    <Row testID="toast" gap="md" style={[styles.card, { marginBottom }]}>
       <Icon icon={iconByTone[tone]} color="panel" />
       <Text variant="bodyBold" color="panel" style={styles.message}>
         {message}
@@ -65,10 +74,9 @@ const toastConfig: ToastConfig = {
   success: () => null,
 };
 
+/** The library fixes its offset when a toast is shown, so the card sets its own and follows a change of screen. */
 export function ToastHost() {
-  const insets = useSafeAreaInsets();
-
-  return <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />;
+  return <Toast config={toastConfig} position="bottom" bottomOffset={0} avoidKeyboard={false} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -29,6 +29,7 @@ export const cart = defineMessages({
       soldOut: 'Sold out',
       insufficientStock: 'Only {{qty}} left',
       invalidQty: 'Now sold in steps of {{qty}}',
+      higherPrice: 'At {{qty}}, the price is {{unitPrice}}.',
     },
     price: {
       increased: 'The price went up by {{amount}}',
@@ -45,7 +46,6 @@ export const cart = defineMessages({
       saving: 'Wholesale saves you {{amount}}',
       deliveryTo: 'Delivery to {{postcode}}',
       deliveryUnknown: 'Shown at checkout',
-      notServed: "We don't deliver here yet",
     },
     offline: {
       title: "You're offline",
@@ -64,7 +64,7 @@ export const cart = defineMessages({
     full: '购物车已满，每张订单最多 {{limit}} 项。',
     checkout: '去结账',
     checkoutOffline: '连上网络后才能结账。',
-    empty: { title: '购物车是空的', message: '今天的新鲜蔬菜等你来挑。', browse: '去选菜' },
+    empty: { title: '购物车是空的', message: '今天的新鲜蔬菜等您来挑。', browse: '去选菜' },
     removed: '已移除{{name}}',
     clear: '清空购物车',
     cleared: '已清空购物车',
@@ -80,6 +80,7 @@ export const cart = defineMessages({
       soldOut: '已售完',
       insufficientStock: '只剩 {{qty}}',
       invalidQty: '现以每 {{qty}}为单位出售',
+      higherPrice: '买 {{qty}}的价格是 {{unitPrice}}。',
     },
     price: {
       increased: '价格涨了 {{amount}}',
@@ -93,10 +94,9 @@ export const cart = defineMessages({
       acceptAndContinue: '接受并继续',
     },
     totals: {
-      saving: '批发价为你省下 {{amount}}',
+      saving: '批发价为您省下 {{amount}}',
       deliveryTo: '运费（送至 {{postcode}}）',
       deliveryUnknown: '结账时显示',
-      notServed: '这个地区暂未提供送货',
     },
     offline: {
       title: '目前离线',
@@ -135,9 +135,10 @@ export const cart = defineMessages({
     changeQty: 'Jadikan {{qty}}',
     problem: {
       unavailable: 'Tidak dijual lagi',
-      soldOut: 'Habis dijual',
+      soldOut: 'Habis stok',
       insufficientStock: 'Tinggal {{qty}} sahaja',
       invalidQty: 'Kini dijual dalam gandaan {{qty}}',
+      higherPrice: 'Untuk {{qty}}, harganya {{unitPrice}}.',
     },
     price: {
       increased: 'Harga naik {{amount}}',
@@ -151,10 +152,9 @@ export const cart = defineMessages({
       acceptAndContinue: 'Terima dan teruskan',
     },
     totals: {
-      saving: 'Harga borong menjimatkan {{amount}}',
+      saving: 'Anda jimat {{amount}} dengan harga borong',
       deliveryTo: 'Penghantaran ke {{postcode}}',
       deliveryUnknown: 'Dikira semasa memesan',
-      notServed: 'Kami belum menghantar ke sini',
     },
     offline: {
       title: 'Anda di luar talian',

@@ -47,6 +47,20 @@ it('says when the chosen address is not served', async () => {
   expect(screen.getByText("We don't deliver here yet")).toBeOnTheScreen();
 });
 
+it('offers another address when the chosen one is not served', async () => {
+  const { user } = await renderCart({ serviceAreas: [] });
+
+  await user.press(await findButton('Change address'));
+
+  expect(await findButton('Add an address')).toBeOnTheScreen();
+});
+
+it('names the higher price before a short line drops below the wholesale minimum', async () => {
+  await renderCart({ qty: 10, productChanges: { stockQty: 9 } });
+
+  expect(screen.getByText('At 9 kg, the price is RM 3.50 / kg.')).toBeOnTheScreen();
+});
+
 it('reaches the wholesale threshold with one tap on the hint', async () => {
   const { user, store } = await renderCart({ qty: 9 });
   expect(screen.getByText('10 kg costs less: RM 28.00')).toBeOnTheScreen();

@@ -84,6 +84,16 @@ describe('the order of cards', () => {
     expect(getCard('Amaranth')).toHaveTextContent(/Out of stock/);
   });
 
+  it('rearranges from the first snapshot after the app returns from the background', async () => {
+    const { store, services } = await renderScreen(HomeScreen, { products: [amaranth, kailan] });
+
+    await act(() => services.emitForeground());
+    await receiveProducts(store, [{ ...amaranth, stockQty: 0 }, kailan]);
+    await receiveProducts(store, [amaranth, { ...kailan, stockQty: 0 }]);
+
+    expect(listCardNames()).toEqual(['Kailan', 'Amaranth']);
+  });
+
   it('appends a new product to its section', async () => {
     const { store } = await renderScreen(HomeScreen, { products: [amaranth, kailan] });
 
@@ -141,6 +151,14 @@ describe('the delivery address', () => {
     await user.press(await screen.findByRole('radio', { name: /Stall/ }));
 
     expect(selectChosenAddress(store.getState())?.label).toBe('Stall');
+  });
+
+  it('opens the form directly when none is saved', async () => {
+    const { user, navigationActions } = await renderScreen(HomeScreen, { addresses: [] });
+
+    await user.press(screen.getByRole('button', { name: /Add your address/ }));
+
+    expect(navigationActions).toMatchObject([{ payload: { name: 'AddressForm' } }]);
   });
 
   it('cannot be one outside the service areas', async () => {

@@ -128,3 +128,15 @@ it('reverts a favorite that could not be saved and offers Retry', async () => {
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add to favourites' })).toBeOnTheScreen();
 });
+
+it('tells a business with a contract price that the chart is not what it pays', async () => {
+  await renderScreen(ProductDetailScreen, {
+    ...businessState,
+    contractPrices: [{ productId: product.id, priceSen: 260 }],
+    dataByPath: {
+      [`products/${product.id}/priceHistory`]: [{ ...getPriceTerms(product), date: '2027-01-02' }],
+    },
+  });
+
+  expect(await screen.findByText('You pay your agreed price of RM 2.60.')).toBeOnTheScreen();
+});

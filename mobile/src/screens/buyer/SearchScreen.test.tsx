@@ -96,3 +96,13 @@ describe('the filter sheet', () => {
     expect(listResultNames()).toEqual(['Choy Sum', 'Carrot', 'Tomato']);
   });
 });
+
+it('leads to the cart once a result is added', async () => {
+  const { user, navigationActions } = await renderScreen(SearchScreen, { products });
+  expect(screen.queryByRole('button', { name: /View cart/ })).toBeNull();
+
+  await user.press(screen.getByRole('button', { name: 'Add Carrot' }));
+  await user.press(screen.getByRole('button', { name: /View cart.*RM\s4\.00/ }));
+
+  expect(navigationActions).toMatchObject([{ payload: { name: 'Tabs', params: { screen: 'Cart' } } }]);
+});

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LoadFailure } from '../../components/app/LoadFailure';
 import { OfflineBanner } from '../../components/app/OfflineBanner';
@@ -18,11 +19,12 @@ import {
 import { SearchHeader } from '../../components/catalog/search/SearchHeader';
 import { useRecentSearches } from '../../components/catalog/search/useRecentSearches';
 import { useSearchResults } from '../../components/catalog/search/useSearchResults';
+import { ViewCartButton } from '../../components/catalog/search/ViewCartButton';
 import { useProductListing } from '../../components/catalog/useProductListing';
 import { EmptyState, Screen } from '../../components/ui';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { selectCatalogStatus, useAppSelector } from '../../store';
+import { selectCartLineCount, selectCatalogStatus, useAppSelector } from '../../store';
 
 export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
   const { opensFilterSheet = false, categoryId = null } = route.params ?? {};
@@ -35,6 +37,9 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
   const [filters, setFilters] = useState<SearchFilters>({ ...NO_FILTERS, categoryId });
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(opensFilterSheet);
   const gridRef = useRef<ProductGridHandle>(null);
+  const hasCartLines = useAppSelector((state) => selectCartLineCount(state) > 0);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasFooter = hasCartLines && !isKeyboardVisible;
   const query = queryText.trim();
   const resultIds = useSearchResults(listing, query, filters);
 
@@ -87,7 +92,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
           ) : undefined
         }
         keepsPosition={false}
-        bottomInset={insets.bottom}
+        bottomInset={hasFooter ? 0 : insets.bottom}
       />
     );
   }
@@ -108,6 +113,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
         />
       }
       banner={status === 'ready' && <OfflineBanner hasPrices />}
+      footer={hasFooter && <ViewCartButton />}
     >
       {renderResults()}
       <FilterSheet

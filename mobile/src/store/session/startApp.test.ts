@@ -16,6 +16,7 @@ import {
   selectBusinessProfile,
   selectCartLines,
   selectCatalogStatus,
+  selectCatalogUpdatedAt,
   selectChosenServiceArea,
   selectContractPriceSen,
   selectIsOffline,
@@ -229,4 +230,17 @@ it('keeps server time on a device whose clock is years wrong', async () => {
   await signIn();
 
   expect(store.dispatch(getServerNowMs())).toBe(TEST_NOW_MS + (Date.now() - signInTimeMs));
+});
+
+it('corrects the update time of a catalog that arrived before the server time', async () => {
+  jest.setSystemTime(new Date('2020-06-01T00:00:00Z'));
+  const getServerTime = () =>
+    new Promise<{ kind: 'ok'; nowMs: number }>((resolve) =>
+      setTimeout(() => resolve({ kind: 'ok', nowMs: TEST_NOW_MS }), 100),
+    );
+  const { store, signIn } = await launchApp({ dataByPath: buildServerData(), functions: { getServerTime } });
+
+  await signIn();
+
+  expect(selectCatalogUpdatedAt(store.getState())).toBe(TEST_NOW_MS);
 });

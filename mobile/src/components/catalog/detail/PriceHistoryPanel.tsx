@@ -2,16 +2,17 @@ import {
   calculateWeeklyPriceChange,
   getMalaysiaDate,
   listDailyPrices,
+  listPriceTiers,
   PRICE_HISTORY_DAY_COUNT,
   priceHistoryEntrySchema,
   type Product,
 } from '@petik/domain';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useBuyerTerms } from '../../../hooks/useBuyerTerms';
 import { useLiveCollection } from '../../../hooks/useLiveQuery';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { useTranslation } from '../../../i18n';
-import { selectIsApprovedBusiness, useAppSelector } from '../../../store';
 import { Badge, Banner, Column, Panel, Row, SectionHeading, Skeleton, SkeletonGroup, Text } from '../../ui';
 import { PRICE_CHART_HEIGHT, PriceChart } from './PriceChart';
 
@@ -28,7 +29,8 @@ function WeeklyChangeBadge({ ratio }: { ratio: number }) {
 export function PriceHistoryPanel({ product }: { product: Product }) {
   const { t, formatMoney } = useTranslation();
   const today = getMalaysiaDate(useServerNow());
-  const isApprovedBusiness = useAppSelector(selectIsApprovedBusiness);
+  const buyerTiers = listPriceTiers({ product, ...useBuyerTerms(product.id) });
+  const contractTier = buyerTiers.find(({ kind }) => kind === 'contract');
   // There is at most one entry a day, so these always reach back to the price of the first day.
   const history = useLiveCollection({
     path: `products/${product.id}/priceHistory`,
@@ -37,7 +39,7 @@ export function PriceHistoryPanel({ product }: { product: Product }) {
     limit: PRICE_HISTORY_DAY_COUNT,
   });
   const title = t('catalog.history.title');
-  const tier = isApprovedBusiness && product.wholesalePriceSen !== null ? 'wholesale' : 'retail';
+  const tier = buyerTiers.length > 1 ? 'wholesale' : 'retail';
   const dailyPrices = listDailyPrices({ entries: history.data ?? [], currentTerms: product, tier, today });
 
   if (dailyPrices.length < 2) {
@@ -79,6 +81,11 @@ export function PriceHistoryPanel({ product }: { product: Product }) {
       <Text aria-hidden variant="caption" color="textSecondary">
         {summary}
       </Text>
+      {contractTier && (
+        <Text variant="captionBold" color="accentText">
+          {t('catalog.history.contractPrice', { price: formatMoney(contractTier.unitPriceSen) })}
+        </Text>
+      )}
       <Column align="center">
         <PriceChart dailyPrices={dailyPrices} seriesLabel={tierName} summary={summary} />
       </Column>

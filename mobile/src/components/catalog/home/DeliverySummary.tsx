@@ -1,7 +1,6 @@
 import { countDaysBetween, findNextDelivery, getMalaysiaDate } from '@petik/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { useTranslation } from '../../../i18n';
@@ -14,7 +13,7 @@ import {
 } from '../../../store';
 import { sizes, spacing } from '../../../theme';
 import { Column, Icon, IconCircle, Row, Skeleton, Text, Touchable } from '../../ui';
-import { DeliveryAddressSheet } from '../DeliveryAddressSheet';
+import { useAddressChooser } from '../useAddressChooser';
 
 const MIN_WIDTH_FOR_ICON = 360;
 
@@ -40,11 +39,11 @@ export function DeliverySummary() {
   const nextDeliveryText = useNextDeliveryText();
   const { width, fontScale } = useWindowDimensions();
   const hasRoomForIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { chooseAddress, addressSheet } = useAddressChooser();
 
   return (
     <>
-      <Touchable onPress={() => setIsSheetOpen(true)} disabled={!areAddressesLoaded} style={styles.summary}>
+      <Touchable onPress={chooseAddress} disabled={!areAddressesLoaded} style={styles.summary}>
         {hasRoomForIcon && <IconCircle icon={MapPin} tone={isUnserved ? 'warning' : 'success'} />}
         <Column isFlexible>
           <Text variant="caption" color={isUnserved ? 'warningText' : 'textSecondary'}>
@@ -62,7 +61,7 @@ export function DeliverySummary() {
           )}
         </Column>
       </Touchable>
-      <DeliveryAddressSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      {addressSheet}
     </>
   );
 }
