@@ -1,6 +1,13 @@
 import { expect, it } from 'vitest';
 
-import { documentIdSchema, emailSchema, phoneSchema, postcodeSchema, timeRangeSchema } from './fieldSchemas';
+import {
+  documentIdSchema,
+  emailSchema,
+  noteSchema,
+  phoneSchema,
+  postcodeSchema,
+  timeRangeSchema,
+} from './fieldSchemas';
 
 it.each(['012-345 6789', '+60 12 345 6789', '60123456789', '０１２３４５６７８９'])(
   'stores the phone number %j in E.164',
@@ -27,4 +34,8 @@ it.each(['', 'a/b', '..', '__name__'])('rejects the document ID %j', (id) => {
 
 it('rejects a time range that ends before it starts', () => {
   expect(timeRangeSchema.safeParse('10:00-07:00').success).toBe(false);
+});
+
+it('drops half of an emoji from text and keeps a whole one', () => {
+  expect(noteSchema.parse('Thanks 🥬🥬'.slice(0, -1))).toBe('Thanks 🥬');
 });

@@ -9,7 +9,7 @@ import { hasValidQtyPrecision } from './quantity';
 
 /** Excludes slashes, dots and Firestore's reserved `__id__` form, so an ID never changes a document path. */
 export const documentIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/, 'invalidId');
-export const timestampSchema = z.number().int();
+export const timestampSchema = z.number().int().min(0);
 export const dateSchema = z.iso.date('invalidDate');
 export const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'invalidDate');
 
@@ -28,8 +28,15 @@ const decimalQtySchema = z.number('invalidNumber').refine(hasValidQtyPrecision, 
 export const lineQtySchema = decimalQtySchema.positive('notPositive').max(MAX_LINE_QTY, 'tooLarge');
 export const stockQtySchema = decimalQtySchema.min(0, 'invalidNumber').max(MAX_STOCK_QTY, 'tooLarge');
 
+/** Half of an emoji, left when an input field cuts text at its limit. Firestore refuses the whole write. */
+const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/gu;
+
 export function createOptionalTextSchema(maxLength: number) {
-  return z.string('required').trim().max(maxLength, 'tooLong');
+  return z
+    .string('required')
+    .overwrite((text) => text.replace(UNPAIRED_SURROGATE, ''))
+    .trim()
+    .max(maxLength, 'tooLong');
 }
 
 export function createRequiredTextSchema(maxLength: number) {

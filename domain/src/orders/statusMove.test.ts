@@ -41,6 +41,15 @@ describe('applyStatusMove', () => {
     expect(packOrder({ [productId]: packedQty })).toEqual({ kind: 'invalidPackedQty', productId });
   });
 
+  it('does not report a full packing as done when someone else packed the order short', () => {
+    const lines = [buildOrderLine({ productId: 'bayam', qty: 10, packedQty: 6 })];
+
+    expect(packOrder({}, buildOrder({ status: 'packed', lines }))).toEqual({
+      kind: 'statusChanged',
+      status: 'packed',
+    });
+  });
+
   it('refuses to pack nothing, which would charge only for delivery', () => {
     expect(packOrder({ bayam: 0, corn: 0 })).toEqual({ kind: 'nothingPacked' });
   });

@@ -43,26 +43,25 @@ export function validatePackedQty(line: OrderLine, packedQty: number): 'aboveOrd
   return line.unit === 'kg' || Number.isInteger(packedQty) ? null : 'notWhole';
 }
 
+function findPackedQty(packedLines: StatusMove['packedLines'], line: OrderLine): number | undefined {
+  return packedLines.find(({ productId }) => productId === line.productId)?.packedQty;
+}
+
 /** Lowers lines to their packed quantities at the same unit prices, and recomputes the totals. */
 export function applyPackedLines(order: Order, packedLines: StatusMove['packedLines']): Order {
   const lines = order.lines.map((line) => {
-    const packedQty = packedLines.find(({ productId }) => productId === line.productId)?.packedQty;
+    const packedQty = findPackedQty(packedLines, line);
     if (packedQty === undefined || packedQty === line.qty) return line;
     return { ...line, packedQty, lineTotalSen: calculateLineTotalSen(packedQty, line.unitPriceSen) };
   });
   return updateOrder(order, { lines, ...calculateOrderTotals(lines, order.deliveryFeeSen) });
 }
 
-function findOrderLine(order: Order, productId: string): OrderLine | undefined {
-  return order.lines.find((line) => line.productId === productId);
-}
-
 /** A repeat succeeds only if all that it asks for is already true, so nobody's input is silently lost. */
 function isMoveApplied(order: Order, move: StatusMove): boolean {
-  const arePackedLinesApplied = move.packedLines.every(({ productId, packedQty }) => {
-    const line = findOrderLine(order, productId);
-    return line !== undefined && getSuppliedQty(line) === packedQty;
-  });
+  const arePackedLinesApplied =
+    !isPackingMove(move) ||
+    order.lines.every((line) => getSuppliedQty(line) === (findPackedQty(move.packedLines, line) ?? line.qty));
   const isCashApplied = !move.isCashCollected || getBalanceDueSen(order) === 0;
   return order.status === move.toStatus && arePackedLinesApplied && isCashApplied;
 }
@@ -77,7 +76,7 @@ export function applyStatusMove(
   if (!listForwardStatuses(order).includes(move.toStatus)) return { kind: 'paymentPending' };
 
   const invalidLine = move.packedLines.find(({ productId, packedQty }) => {
-    const line = findOrderLine(order, productId);
+    const line = order.lines.find((orderLine) => orderLine.productId === productId);
     return !line || validatePackedQty(line, packedQty) !== null;
   });
   if (invalidLine) return { kind: 'invalidPackedQty', productId: invalidLine.productId };

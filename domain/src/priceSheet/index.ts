@@ -2,7 +2,6 @@ export * from './contracts';
 export * from './draftCell';
 export * from './draftRow';
 export * from './importResult';
-export * from './largePriceMoves';
 export * from './priceSheetChange';
 export * from './publicationSchema';
 export * from './reviewDraftRow';

@@ -4,9 +4,9 @@ import type { Product } from '../catalog/productSchema';
 import { documentIdSchema, priceSenSchema, stockQtySchema } from '../common/fieldSchemas';
 import { MAX_STOCK_QTY } from '../common/limits';
 import { addQty } from '../common/quantity';
+import { listLargePriceMoves } from '../pricing/largePriceMoves';
 import type { PriceTermsProblem } from '../pricing/priceTermsRules';
 import { applyProductEdit, type ProductEdit } from '../staffCatalog/productEdit';
-import { listLargePriceMoves } from './largePriceMoves';
 
 /** In column order. */
 export const PRICE_SHEET_FIELDS = ['retailPriceSen', 'wholesalePriceSen', 'stockQty'] as const;

@@ -60,7 +60,9 @@ describe('reviewDraftRow', () => {
 
     const { largeMoves } = reviewDraftRow(breakProduct, buildRow({ wholesalePriceSen: '1.50' }));
 
-    expect(largeMoves).toEqual([{ field: 'wholesalePriceSen', oldPriceSen: 200, newPriceSen: 70 }]);
+    expect(largeMoves).toEqual([
+      { tier: { kind: 'volume', minQty: 30, unitPriceSen: 70 }, oldPriceSen: 200 },
+    ]);
   });
 
   it('blocks a wholesale price above the retail price', () => {

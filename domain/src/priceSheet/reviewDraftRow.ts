@@ -1,8 +1,8 @@
 import type { Product } from '../catalog/productSchema';
+import { listLargePriceMoves, type PriceMove } from '../pricing/largePriceMoves';
 import { mergeProductValues } from '../staffCatalog/productEdit';
 import { type CellProblem, readCellText } from './draftCell';
 import type { DraftRow } from './draftRow';
-import { listLargePriceMoves, type PriceMove } from './largePriceMoves';
 import {
   applyPriceSheetChange,
   createPriceSheetEdit,

@@ -1,6 +1,7 @@
 export * from './cartAdditions';
 export * from './cartLine';
 export * from './cartSummary';
+export * from './largePriceMoves';
 export * from './lineCheck';
 export * from './linePrice';
 export * from './priceTermsRules';

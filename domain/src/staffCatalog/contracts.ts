@@ -39,6 +39,7 @@ function defineStaffContract<Shape extends z.ZodRawShape>(shape: Shape) {
 export const staffCatalogContracts = {
   createProduct: defineStaffContract({ productId: documentIdSchema, fields: productFieldsSchema }),
   updateProduct: defineStaffContract({
+    requestId: documentIdSchema,
     productId: documentIdSchema,
     edit: createFieldEditSchema(productFieldsSchema),
   }),

@@ -35,3 +35,15 @@ export function findConflictingFields<Fields>(
       !isEqual(currentFields[field], edit.values[field]),
   );
 }
+
+/** Removes the fields that an earlier attempt already set to the same value. */
+export function omitAppliedValues<Fields>(
+  edit: FieldEdit<Fields>,
+  appliedValues: Partial<Fields>,
+): FieldEdit<Fields> {
+  const values = { ...edit.values };
+  for (const field of listEditedFields(edit)) {
+    if (isEqual(values[field], appliedValues[field])) delete values[field];
+  }
+  return { ...edit, values };
+}

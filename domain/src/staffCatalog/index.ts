@@ -5,4 +5,3 @@ export * from './productEdit';
 export * from './productFields';
 export * from './setupSteps';
 export * from './shopFields';
-export * from './tierMoves';

@@ -50,8 +50,3 @@ export function applyProductEdit(
   const restockedAt = editedProduct.stockQty > product.stockQty ? nowMs : product.restockedAt;
   return { kind: 'ok', product: { ...editedProduct, restockedAt, updatedAt: nowMs } };
 }
-
-/** Staff must confirm a price that moves by more than 50%. */
-export function isLargePriceMove(oldPriceSen: number, newPriceSen: number): boolean {
-  return Math.abs(newPriceSen - oldPriceSen) * 2 > oldPriceSen;
-}

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createFieldEdit, type ProductFields } from '@petik/domain';
 import { buildSupplier } from '@petik/domain/testing';
 import { expect, it } from 'vitest';
@@ -8,10 +10,10 @@ async function setUpTest() {
   const backend = await createTestBackend();
   const staff = await backend.addUser({ role: 'staff' });
   const openedProduct = await backend.addProduct({ retailPriceSen: 350, stockQty: 40 });
-  const saveValues = (values: Partial<ProductFields>) =>
+  const saveValues = (values: Partial<ProductFields>, requestId: string = randomUUID()) =>
     backend.callFunction(
       'updateProduct',
-      { productId: 'bayam', edit: createFieldEdit(openedProduct, values) },
+      { requestId, productId: 'bayam', edit: createFieldEdit(openedProduct, values) },
       staff,
     );
   return { ...backend, staff, saveValues };
@@ -42,6 +44,24 @@ it('does not let a delayed price edit overwrite a newer price', async () => {
 
   expect(await saveValues({ retailPriceSen: 400 })).toMatchObject({ kind: 'conflict' });
   expect(await getProduct()).toMatchObject({ retailPriceSen: 420 });
+});
+
+it('does not restore packed stock when a request is retried', async () => {
+  const { saveValues, getProduct, database } = await setUpTest();
+  await saveValues({ stockQty: 50 }, 'edit-1');
+  await database.products.doc('bayam').update({ stockQty: 40 });
+
+  expect(await saveValues({ stockQty: 50 }, 'edit-1')).toEqual({ kind: 'ok' });
+  expect(await getProduct()).toMatchObject({ stockQty: 40 });
+});
+
+it('applies a field that staff add before they retry', async () => {
+  const { saveValues, getProduct } = await setUpTest();
+  await saveValues({ stockQty: 50 }, 'edit-1');
+
+  await saveValues({ stockQty: 50, retailPriceSen: 400 }, 'edit-1');
+
+  expect(await getProduct()).toMatchObject({ stockQty: 50, retailPriceSen: 400 });
 });
 
 it('records price history for a price edit only', async () => {
@@ -78,7 +98,11 @@ it('refuses a value without the value that it replaces', async () => {
   const { callFunction, staff } = await setUpTest();
   const edit = { values: { stockQty: 10 }, replacedValues: {} };
 
-  const result = await callFunction('updateProduct', { productId: 'bayam', edit }, staff);
+  const result = await callFunction(
+    'updateProduct',
+    { requestId: 'edit-1', productId: 'bayam', edit },
+    staff,
+  );
 
   expect(result).toMatchObject({ kind: 'invalidRequest' });
 });

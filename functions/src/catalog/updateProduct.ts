@@ -1,18 +1,32 @@
-import { applyProductEdit, deriveSupplierFields, type SaveProductResult } from '@petik/domain';
+import {
+  applyProductEdit,
+  deriveSupplierFields,
+  omitAppliedValues,
+  type ProductFields,
+  type SaveProductResult,
+} from '@petik/domain';
 
 import type { OperationContext } from '../core/createCallable';
+import { readDocuments } from '../orders/orderTransaction';
 import { generateAliases } from '../search/generateAliases';
+import { buildEditReceipt, getEditReceiptRef } from './productEditReceipts';
 import { readProductReferences } from './readProductReferences';
 import { writeProduct } from './writeProduct';
 
 export function updateProduct({
-  request: { productId, edit },
+  request,
   dependencies: { database, getNowMs },
 }: OperationContext<'updateProduct'>): Promise<SaveProductResult> {
+  const productRef = database.products.doc(request.productId);
+  const receiptRef = getEditReceiptRef(database, request.productId, request.requestId);
+
   return database.firestore.runTransaction(async (transaction) => {
-    const currentProduct = (await transaction.get(database.products.doc(productId))).data();
+    const getData = await readDocuments(transaction, [productRef, receiptRef]);
+    const currentProduct = getData(productRef);
     if (!currentProduct) return { kind: 'productNotFound' };
 
+    const appliedValues = getData(receiptRef)?.appliedValues ?? {};
+    const edit = omitAppliedValues<ProductFields>(request.edit, appliedValues);
     const editResult = applyProductEdit(currentProduct, edit, getNowMs());
     if (editResult.kind === 'conflict') return { kind: 'conflict', currentProduct };
     if (editResult.kind !== 'ok') return editResult;
@@ -30,6 +44,7 @@ export function updateProduct({
         generatedAliases: isRenamed ? await generateAliases(product) : product.generatedAliases,
       },
     });
+    transaction.set(receiptRef, buildEditReceipt({ ...appliedValues, ...edit.values }, product.updatedAt));
     return { kind: 'ok' };
   });
 }

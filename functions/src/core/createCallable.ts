@@ -6,7 +6,8 @@ import {
   type OperationRequest,
   type OperationResult,
 } from '@petik/domain';
-import { type CallableOptions, onCall } from 'firebase-functions/v2/https';
+import { GrpcStatus } from 'firebase-admin/firestore';
+import { type CallableOptions, HttpsError, onCall } from 'firebase-functions/v2/https';
 
 import { authorizeCaller, type CallerByAccess } from './authorizeCaller';
 import type { Dependencies } from './dependencies';
@@ -17,6 +18,14 @@ export interface OperationContext<Name extends CallableName> {
   request: OperationRequest<Name>;
   caller: CallerByAccess[(typeof callableContracts)[Name]['access']];
   dependencies: Dependencies;
+}
+
+/** Reports lasting contention as `aborted`, which the app answers by sending the same request again. */
+function rethrowForClient(error: unknown): never {
+  const isAborted = error instanceof Error && 'code' in error && error.code === GrpcStatus.ABORTED;
+  throw isAborted
+    ? new HttpsError('aborted', 'Every attempt of the transaction was aborted by contention')
+    : error;
 }
 
 /** Wraps an operation in a callable that enforces the access rule and request schema of its contract. */
@@ -44,7 +53,7 @@ export function createCallable<Name extends CallableName>(
 
       // TypeScript cannot relate `access` and `requestSchema` back to the generic `Name`.
       const context = { request: parsedRequest.data, caller: authorization.caller, dependencies };
-      return runOperation(context as OperationContext<Name>);
+      return runOperation(context as OperationContext<Name>).catch(rethrowForClient);
     },
   );
 }

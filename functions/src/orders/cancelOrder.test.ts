@@ -81,6 +81,22 @@ describe('cancelOrderAsStaff', () => {
     expect(await backend.getProduct()).toMatchObject({ stockQty: 40, reservedQty: 0 });
   });
 
+  it('does not report a restock as done when someone else cancelled without one', async () => {
+    const backend = await createOrderBackend();
+    const orderId = await backend.placeOrder();
+    await backend.advanceOrder({ orderId, fromStatus: 'placed', toStatus: 'packed' });
+    const request = { orderId, fromStatus: 'packed', reason: 'Flood' } as const;
+    await backend.callFunction('cancelOrderAsStaff', { ...request, shouldRestock: false }, backend.staff);
+
+    const result = await backend.callFunction(
+      'cancelOrderAsStaff',
+      { ...request, shouldRestock: true },
+      backend.staff,
+    );
+
+    expect(result).toEqual({ kind: 'statusChanged', status: 'cancelled' });
+  });
+
   it.each([
     { fromStatus: 'placed', status: 'packed' },
     { fromStatus: 'delivered', status: 'delivered' },

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { applyCancellation, canCancelOrder, type OperationResult } from '@petik/domain';
 
 import type { OperationContext } from '../core/createCallable';
@@ -16,13 +18,17 @@ export function cancelOrderAsStaff({
     dependencies,
     { orderId, byUserId: caller.uid },
     async ({ order, saveOrder }) => {
-      const isRetry = order.cancellation?.cause === 'staff' && order.cancellation.reason === reason;
+      const requestedOrder = applyCancellation(
+        { ...order, status: fromStatus },
+        { cause: 'staff', reason, shouldRestock },
+      );
+      const isRetry = isDeepStrictEqual(order.cancellation, requestedOrder.cancellation);
       if (isRetry) return { kind: 'ok' };
       if (order.status !== fromStatus || !canCancelOrder(order, 'staff')) {
         return { kind: 'statusChanged', status: order.status };
       }
 
-      await saveOrder(applyCancellation(order, { cause: 'staff', reason, shouldRestock }));
+      await saveOrder(requestedOrder);
       return { kind: 'ok' };
     },
   );

@@ -181,3 +181,26 @@ describe('recordRefund', () => {
     expect(await backend.getOrder(orderId)).toMatchObject({ paymentStatus: 'paid', paymentIssue: null });
   });
 });
+
+describe('an entry that staff edit after its response was lost', () => {
+  it.each([{ transactionId: 'bank-1' }, { amountSen: 430 }])(
+    'is not a second payment after the edit %j',
+    async (edit) => {
+      const { backend, orderId, recordPayment } = await createTransferOrder();
+      await recordPayment();
+
+      expect(await recordPayment({ ...edit, expectedPaidSen: 4300 })).toEqual({ kind: 'paymentChanged' });
+      expect(await backend.getOrder(orderId)).toMatchObject({ paidSen: 4300 });
+    },
+  );
+
+  it('is not a second refund', async () => {
+    const { backend, orderId, recordPayment, recordRefund } = await createTransferOrder();
+    await recordPayment({ amountSen: 5300 });
+    await recordRefund({ amountSen: 500 });
+
+    await recordRefund({ amountSen: 500, transactionId: 'bank-1', expectedRefundedSen: 500 });
+
+    expect(await backend.getOrder(orderId)).toMatchObject({ refundedSen: 500 });
+  });
+});

@@ -29,3 +29,27 @@ export function createPaymentRecord(
   const recordRef = getPaymentRecordRef(database, record);
   transaction.create(recordRef, { ...record, id: recordRef.id });
 }
+
+/**
+ * Compares a staff entry with the order's records, and returns null for a new one. A `requestId` counts once,
+ * also when staff change the amount or the transaction ID before they send it again.
+ */
+export async function findRepeatedEntry(
+  transaction: Transaction,
+  database: Database,
+  entry: PaymentRecordKey & Pick<PaymentRecord, 'requestId' | 'amountSen'>,
+): Promise<'retry' | 'paymentChanged' | 'duplicateTransaction' | null> {
+  const { docs } = await transaction.get(
+    getPaymentRecords(database, entry.orderId).where('kind', '==', entry.kind),
+  );
+  const records = docs.map((snapshot) => snapshot.data());
+  const earlierAttempt = records.find(({ requestId }) => requestId === entry.requestId);
+  if (earlierAttempt) {
+    const isUnchanged =
+      earlierAttempt.amountSen === entry.amountSen && earlierAttempt.transactionId === entry.transactionId;
+    return isUnchanged ? 'retry' : 'paymentChanged';
+  }
+  return records.some(({ transactionId }) => transactionId === entry.transactionId)
+    ? 'duplicateTransaction'
+    : null;
+}

@@ -9,7 +9,7 @@ import {
 import type { OperationContext } from '../core/createCallable';
 import { changeOrder } from '../orders/changeOrder';
 import { sendOrderPushToBuyer } from '../push/orderPushes';
-import { createPaymentRecord, findPaymentRecord } from './paymentRecords';
+import { createPaymentRecord, findRepeatedEntry } from './paymentRecords';
 
 type Result = OperationResult<'recordPayment'>;
 
@@ -24,24 +24,22 @@ export async function recordPayment({
   dependencies,
 }: OperationContext<'recordPayment'>): Promise<Result> {
   const { requestId, orderId, amountSen } = request;
-  const key = { orderId, kind: 'payment', transactionId: request.transactionId ?? requestId } as const;
+  const transactionId = request.transactionId ?? requestId;
+  const entry = { orderId, kind: 'payment', transactionId, requestId, amountSen } as const;
 
   const outcome = await changeOrder<Result | { kind: 'saved'; order: Order }>(
     dependencies,
     { orderId, byUserId: caller.uid },
     async ({ order, nowMs, transaction, saveOrder }) => {
-      const record = await findPaymentRecord(transaction, dependencies.database, key);
-      if (record)
-        return record.requestId === requestId ? summarizePayment(order) : { kind: 'duplicateTransaction' };
+      const repetition = await findRepeatedEntry(transaction, dependencies.database, entry);
+      if (repetition) return repetition === 'retry' ? summarizePayment(order) : { kind: repetition };
       if (order.paidSen !== request.expectedPaidSen) return { kind: 'paymentChanged' };
 
       const newOrder = applyPayment(order, amountSen, nowMs);
       await saveOrder(newOrder);
       createPaymentRecord(transaction, dependencies.database, {
-        ...key,
+        ...entry,
         source: 'staff',
-        requestId,
-        amountSen,
         at: nowMs,
         byUserId: caller.uid,
       });

@@ -3,7 +3,7 @@ import { applyRefund, getRefundDueSen, type OperationResult, type Order } from '
 import type { OperationContext } from '../core/createCallable';
 import { changeOrder } from '../orders/changeOrder';
 import { sendOrderPushToBuyer } from '../push/orderPushes';
-import { createPaymentRecord, findPaymentRecord } from './paymentRecords';
+import { createPaymentRecord, findRepeatedEntry } from './paymentRecords';
 
 type Result = OperationResult<'recordRefund'>;
 
@@ -14,14 +14,15 @@ export async function recordRefund({
   dependencies,
 }: OperationContext<'recordRefund'>): Promise<Result> {
   const { requestId, orderId, amountSen } = request;
-  const key = { orderId, kind: 'refund', transactionId: request.transactionId ?? requestId } as const;
+  const transactionId = request.transactionId ?? requestId;
+  const entry = { orderId, kind: 'refund', transactionId, requestId, amountSen } as const;
 
   const outcome = await changeOrder<Result | { kind: 'saved'; order: Order }>(
     dependencies,
     { orderId, byUserId: caller.uid },
     async ({ order, nowMs, transaction, saveOrder }) => {
-      const record = await findPaymentRecord(transaction, dependencies.database, key);
-      if (record) return { kind: record.requestId === requestId ? 'ok' : 'duplicateTransaction' };
+      const repetition = await findRepeatedEntry(transaction, dependencies.database, entry);
+      if (repetition) return repetition === 'retry' ? { kind: 'ok' } : { kind: repetition };
       if (order.refundedSen !== request.expectedRefundedSen) return { kind: 'paymentChanged' };
       const refundDueSen = getRefundDueSen(order);
       if (amountSen > refundDueSen) return { kind: 'aboveRefundDue', refundDueSen };
@@ -29,10 +30,8 @@ export async function recordRefund({
       const newOrder = applyRefund(order, amountSen);
       await saveOrder(newOrder);
       createPaymentRecord(transaction, dependencies.database, {
-        ...key,
+        ...entry,
         source: 'staff',
-        requestId,
-        amountSen,
         at: nowMs,
         byUserId: caller.uid,
       });

@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 
 import { parsePriceSheet } from './parsePriceSheet';
+import { MAX_INFLATED_BYTES } from './readXlsxSheets';
 
 const PRODUCTS = [
   buildProduct({ id: 'p-tomato', names: { en: 'Tomato', zh: '番茄' }, aliases: ['buah tomato'] }),
@@ -162,4 +163,10 @@ describe('parsePriceSheet', () => {
   ])('rejects %s', async (_description, bytes, errorCode) => {
     expect(await parsePriceSheet(bytes, PRODUCTS)).toMatchObject({ kind: 'fileRejected', errorCode });
   });
+});
+
+it('refuses a small workbook that inflates past the limit', async () => {
+  const bytes = zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(MAX_INFLATED_BYTES + 1) }, { level: 1 });
+
+  expect(await parsePriceSheet(Buffer.from(bytes), PRODUCTS)).toMatchObject({ errorCode: 'fileTooLarge' });
 });

@@ -23,7 +23,7 @@ export function createFileError(
 
 async function readXlsxTable(bytes: Buffer): Promise<SheetTable | ImportFileError> {
   const sheets = await readXlsxSheets(bytes);
-  if (!sheets) return createFileError('undecodableFile');
+  if (typeof sheets === 'string') return createFileError(sheets);
 
   const tables = sheets.flatMap((rows): SheetTable[] => {
     const header = findHeader(rows);

@@ -1,7 +1,23 @@
+import type { ImportFileErrorCode } from '@petik/domain';
+
 import type { SheetCell } from './findHeader';
 
+/** A full sheet of 5,000 rows inflates to about 3 MB. A file within the upload limit can inflate to 2 GB. */
+export const MAX_INFLATED_BYTES = 32 * 1024 * 1024;
 const WORKSHEET_PATH = /^xl\/worksheets\/[^/]+\.xml$/;
 const ERROR_CELL_TYPE = /(<(?:\w+:)?c\s[^<>]*\bt=)"e"/g;
+
+async function measureInflatedBytes(bytes: Buffer): Promise<number> {
+  const { unzipSync } = await import('fflate');
+  let byteCount = 0;
+  unzipSync(bytes, {
+    filter: ({ originalSize }) => {
+      byteCount += originalSize;
+      return false;
+    },
+  });
+  return byteCount;
+}
 
 /** read-excel-file reads a formula error such as `#N/A` as blank. As text, it is reported with its row. */
 async function convertErrorCellsToText(bytes: Buffer): Promise<Buffer> {
@@ -20,13 +36,14 @@ function convertCell(value: unknown): SheetCell {
   return typeof value === 'boolean' ? String(value) : '';
 }
 
-/** Returns the rows of each sheet, or null when `bytes` is not a readable workbook. */
-export async function readXlsxSheets(bytes: Buffer): Promise<SheetCell[][][] | null> {
+/** Returns the rows of each sheet, or the reason why `bytes` cannot be read. */
+export async function readXlsxSheets(bytes: Buffer): Promise<SheetCell[][][] | ImportFileErrorCode> {
   const { default: readExcelFile } = await import('read-excel-file/node');
   try {
+    if ((await measureInflatedBytes(bytes)) > MAX_INFLATED_BYTES) return 'fileTooLarge';
     const sheets = await readExcelFile(await convertErrorCellsToText(bytes));
     return sheets.map(({ data }) => data.map((row) => row.map(convertCell)));
   } catch {
-    return null;
+    return 'undecodableFile';
   }
 }

@@ -16,6 +16,10 @@ export interface RowNotice {
   fields: PriceSheetField[];
 }
 
+function getMovedField({ tier }: PriceMove): PriceSheetField {
+  return tier.kind === 'retail' ? 'retailPriceSen' : 'wholesalePriceSen';
+}
+
 /** Describes the row's problem, if it has one. */
 export function useRowNotice(review: DraftRowReview | undefined): RowNotice | null {
   const { t, formatMoney, formatNumber, formatPercent } = useTranslation();
@@ -23,8 +27,8 @@ export function useRowNotice(review: DraftRowReview | undefined): RowNotice | nu
   if (!review) return null;
   const { problem, largeMoves, line, change } = review;
 
-  function describeMove({ oldPriceSen, newPriceSen }: PriceMove): string {
-    const ratio = newPriceSen / oldPriceSen;
+  function describeMove({ oldPriceSen, tier }: PriceMove): string {
+    const ratio = tier.unitPriceSen / oldPriceSen;
     const price = formatMoney(oldPriceSen);
     if (ratio >= 2)
       return t('priceSheet.problems.multiple', { factor: formatNumber(Math.round(ratio * 10) / 10), price });
@@ -71,9 +75,9 @@ export function useRowNotice(review: DraftRowReview | undefined): RowNotice | nu
         fields: problem.fields,
       };
     case 'unconfirmedLargeMove': {
-      const fields = largeMoves.map(({ field }) => field);
+      const fields = largeMoves.map(getMovedField);
       // The wholesale price's message also stands for the volume breaks that follow it.
-      const firstMoves = largeMoves.filter(({ field }, index) => fields.indexOf(field) === index);
+      const firstMoves = largeMoves.filter((move, index) => fields.indexOf(getMovedField(move)) === index);
       return { tone: 'danger', message: firstMoves.map(describeMove).join('\n'), fields };
     }
     case undefined:

@@ -1,4 +1,4 @@
-import type { TierMove } from '@petik/domain';
+import type { PriceMove } from '@petik/domain';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 
 import { useTranslation } from '../../i18n';
@@ -6,7 +6,7 @@ import { ConfirmSheet, Icon, Row, Text } from '../ui';
 
 interface PriceMoveSheetProps {
   /** Null closes the sheet. */
-  moves: TierMove[] | null;
+  moves: PriceMove[] | null;
   onConfirm: () => void;
   onClose: () => void;
 }

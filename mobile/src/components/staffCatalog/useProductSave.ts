@@ -2,9 +2,9 @@ import {
   createProductEdit,
   findConflictingFields,
   listEditedFields,
-  listLargeTierMoves,
+  listLargePriceMoves,
   mergeProductValues,
-  type TierMove,
+  type PriceMove,
   type Product,
   type ProductField,
   type ProductFields,
@@ -50,8 +50,9 @@ function describeConflict({ baseProduct, fields }: Submission, currentProduct: P
 /** Saves a product, pausing for the confirmation of a large price move or the resolution of a conflict. */
 export function useProductSave(productId: string, onSaved: () => void) {
   const { t } = useTranslation();
-  const { callFunction } = useServices();
-  const [unconfirmed, setUnconfirmed] = useState<{ submission: Submission; moves: TierMove[] } | null>(null);
+  const { callFunction, createId } = useServices();
+  const [requestId] = useState(createId);
+  const [unconfirmed, setUnconfirmed] = useState<{ submission: Submission; moves: PriceMove[] } | null>(null);
   const [conflict, setConflict] = useState<ProductConflict | null>(null);
 
   function handleResult(result: SaveProductResult, submission: Submission) {
@@ -76,14 +77,18 @@ export function useProductSave(productId: string, onSaved: () => void) {
   const { submit, isSubmitting } = useMutation(
     ({ baseProduct, fields }: Submission) =>
       baseProduct
-        ? callFunction('updateProduct', { productId, edit: createProductEdit(baseProduct, fields) })
+        ? callFunction('updateProduct', {
+            requestId,
+            productId,
+            edit: createProductEdit(baseProduct, fields),
+          })
         : callFunction('createProduct', { productId, fields }),
     handleResult,
   );
 
   async function saveProduct(submission: Submission) {
     setConflict(null);
-    const moves = listLargeTierMoves(submission.baseProduct, submission.fields);
+    const moves = listLargePriceMoves(submission.baseProduct, submission.fields);
     if (moves.length > 0) setUnconfirmed({ submission, moves });
     else await submit(submission);
   }

@@ -27,6 +27,7 @@ async function renderForm(product: Product | null, functions = SUCCEEDING_FUNCTI
     view.user.press(await screen.findByRole(role, { name }));
   const expectEdit = (edit: object) =>
     expect(view.services.callFunction).toHaveBeenLastCalledWith('updateProduct', {
+      requestId: expect.any(String),
       productId: 'bayam',
       edit,
     });
