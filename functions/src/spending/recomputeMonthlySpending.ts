@@ -1,5 +1,5 @@
 import { type BuyerMonth, type MonthlySpending, summarizeSpending } from '@petik/domain';
-import type { Timestamp } from 'firebase-admin/firestore';
+import { GrpcStatus, type Timestamp } from 'firebase-admin/firestore';
 
 import { type Database, getCollection } from '../core/database';
 import { queryMonthOrders } from './queryMonthOrders';
@@ -30,22 +30,42 @@ export async function computeMonthlySpending(
   return { ...summarizeSpending(buyerMonth.month, orders), ordersReadAt: readTime };
 }
 
-/** Never replaces a later read of the orders, and never creates a summary for a deleted account. */
+function hasGrpcStatus(error: unknown, ...statuses: GrpcStatus[]): boolean {
+  return error instanceof Error && 'code' in error && statuses.some((status) => status === error.code);
+}
+
+/**
+ * Never replaces a later read of the orders, and never creates a summary for a deleted account. Preconditions
+ * enforce both, because a transaction would hold a lock on the profile, which `placeOrder` reads.
+ */
 export async function saveMonthlySpending(
   database: Database,
   userId: string,
   summary: StoredMonthlySpending,
 ): Promise<void> {
   const summaryRef = getMonthlySpendingRef(database, { userId, month: summary.id });
+  const stored = await summaryRef.get();
+  if (includesCommitsUntil(stored.data(), summary.ordersReadAt)) return;
 
-  await database.firestore.runTransaction(async (transaction) => {
-    const storedSummary = (await transaction.get(summaryRef)).data();
-    if (includesCommitsUntil(storedSummary, summary.ordersReadAt)) return;
-    // Only a new summary locks the profile, which `placeOrder` reads too. Account deletion removes the
-    // existing summaries after the profile.
-    if (!storedSummary && !(await transaction.get(database.users.doc(userId))).exists) return;
-    transaction.set(summaryRef, summary);
-  });
+  const batch = database.firestore.batch();
+  if (stored.exists) {
+    batch.update(summaryRef, { ...summary }, { lastUpdateTime: stored.updateTime });
+  } else {
+    // The update changes nothing, but fails the batch with NOT_FOUND when the profile is gone.
+    batch.update(database.users.doc(userId), { id: userId }).create(summaryRef, summary);
+  }
+
+  try {
+    await batch.commit();
+  } catch (error) {
+    const hasConcurrentWrite = hasGrpcStatus(
+      error,
+      GrpcStatus.ALREADY_EXISTS,
+      GrpcStatus.FAILED_PRECONDITION,
+    );
+    if (hasConcurrentWrite) await saveMonthlySpending(database, userId, summary);
+    else if (!hasGrpcStatus(error, GrpcStatus.NOT_FOUND)) throw error;
+  }
 }
 
 export async function recomputeMonthlySpending(database: Database, buyerMonth: BuyerMonth): Promise<void> {

@@ -136,6 +136,20 @@ describe('updateMonthlySpending', () => {
     expect(await getSummary()).toMatchObject({ orderCount: 2 });
   });
 
+  it.each([0, 1])('keeps the latest of concurrent saves after %i earlier events', async (eventCount) => {
+    const { database, january, recordPlacement, deliverEvent, getSummary } = await createSpendingBackend();
+    if (eventCount > 0) await deliverEvent(await recordPlacement());
+    const summaries = [];
+    while (summaries.length < 3) {
+      await recordPlacement();
+      summaries.unshift(await computeMonthlySpending(database, january));
+    }
+
+    await Promise.all(summaries.map((summary) => saveMonthlySpending(database, january.userId, summary)));
+
+    expect(await getSummary()).toMatchObject({ orderCount: eventCount + 3 });
+  });
+
   it('does not recreate the summary of a deleted account', async () => {
     const { buyer, callFunction, recordPlacement, recordWrite, deliverEvent, getSummary } =
       await createSpendingBackend();

@@ -31,7 +31,7 @@ describe('InvoiceButton', () => {
   it('shares the PDF of a packed order', async () => {
     const { user, services } = await renderButton('packed');
 
-    await user.press(screen.getByRole('button', { name: 'Invoice (PDF)' }));
+    await user.press(screen.getByRole('button', { name: 'Invoice' }));
 
     expect(services.callFunction).toHaveBeenCalledWith('exportInvoice', { orderId: 'a', locale: 'en' });
     expect(services.shareFile).toHaveBeenCalledWith(
@@ -42,7 +42,7 @@ describe('InvoiceButton', () => {
   it('explains that an order cancelled meanwhile has no invoice', async () => {
     const { user, services } = await renderButton('packed', { kind: 'notPacked' });
 
-    await user.press(screen.getByRole('button', { name: 'Invoice (PDF)' }));
+    await user.press(screen.getByRole('button', { name: 'Invoice' }));
 
     expect(await screen.findByText('This order has no invoice.')).toBeOnTheScreen();
     expect(services.shareFile).not.toHaveBeenCalled();

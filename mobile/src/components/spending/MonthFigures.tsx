@@ -10,10 +10,17 @@ const MAX_DISPLAY_LENGTH = 12;
 function FigureTile({ value, label, tone }: { value: string; label: string; tone: 'neutral' | 'accent' }) {
   const { colors } = useTheme();
   const { background, text } = tones[tone];
-  const style = { padding: spacing.md, borderRadius: radii.field, backgroundColor: colors[background] };
+  // A tile takes half the row, or a row of its own when its amount needs more.
+  const style = {
+    flexGrow: 1,
+    minWidth: '45%',
+    padding: spacing.md,
+    borderRadius: radii.field,
+    backgroundColor: colors[background],
+  } as const;
 
   return (
-    <Column accessible isFlexible style={style}>
+    <Column accessible style={style}>
       <Text variant="price" color={tone === 'accent' ? text : 'text'}>
         {value}
       </Text>
@@ -35,7 +42,7 @@ export function MonthFigures({ summary }: { summary: MonthlySpending }) {
         <Text color="textSecondary">{formatMonth(summary.id)}</Text>
         <Text variant={totalText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}>{totalText}</Text>
       </Column>
-      <Row align="stretch">
+      <Row isWrapping align="stretch">
         <FigureTile
           tone="neutral"
           value={formatNumber(orderCount)}

@@ -21,7 +21,7 @@ export const spending = defineMessages({
       export: 'Export the statement for {{month}}',
       noOrders: 'This month has no orders to export.',
     },
-    invoice: { share: 'Invoice (PDF)', notPacked: 'This order has no invoice.' },
+    invoice: { share: 'Invoice', notPacked: 'This order has no invoice.' },
   },
   zh: {
     title: '消费统计',
@@ -36,7 +36,7 @@ export const spending = defineMessages({
     countingRule: '按送货日期统计，含运费，不含已取消的订单。',
     empty: { title: '还没有消费记录', message: '下单后，这里会显示您每个月的消费。', action: '去选菜' },
     statement: { export: '导出{{month}}的月结单', noOrders: '这个月没有可导出的订单。' },
-    invoice: { share: '发票 (PDF)', notPacked: '此订单没有发票。' },
+    invoice: { share: '发票', notPacked: '此订单没有发票。' },
   },
   ms: {
     title: 'Perbelanjaan',
@@ -59,6 +59,6 @@ export const spending = defineMessages({
       export: 'Eksport penyata {{month}}',
       noOrders: 'Tiada pesanan untuk dieksport bagi bulan ini.',
     },
-    invoice: { share: 'Invois (PDF)', notPacked: 'Pesanan ini tiada invois.' },
+    invoice: { share: 'Invois', notPacked: 'Pesanan ini tiada invois.' },
   },
 });

@@ -1,6 +1,6 @@
 import { type MonthlySpending, summarizeSpending } from '@petik/domain';
 import { buildOrder, buildOrderLine } from '@petik/domain/testing';
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { renderScreen } from '../../testing';
 import { SpendingScreen } from './SpendingScreen';
@@ -16,11 +16,15 @@ const wholesaleOrder = buildOrder({
 const january = summarizeSpending('2027-01', [wholesaleOrder]);
 const december = summarizeSpending('2026-12', [buildOrder(), buildOrder({ deliveryFeeSen: 0 })]);
 
-function renderSpending(summaries: MonthlySpending[], orders = [wholesaleOrder]) {
-  return renderScreen(SpendingScreen, {
+const waitUntilLoaded = () => waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+
+async function renderSpending(summaries: MonthlySpending[], orders = [wholesaleOrder]) {
+  const view = await renderScreen(SpendingScreen, {
     dataByPath: { [SUMMARIES_PATH]: summaries, orders },
     functions: { exportStatement: () => STATEMENT },
   });
+  await waitUntilLoaded();
+  return view;
 }
 
 const getFigures = (monthText: string) => within(screen.getByLabelText(monthText));
@@ -53,6 +57,7 @@ describe('SpendingScreen', () => {
     const { user, services } = await renderSpending([january, december]);
 
     await user.press(screen.getByRole('radio', { name: /^December 2026/ }));
+    await waitUntilLoaded();
 
     expect(getFigures('December 2026').getByText('RM 78.00')).toBeOnTheScreen();
     expect(services.database.listQueries('orders').at(-1)?.filters).toContainEqual([
@@ -68,7 +73,7 @@ describe('SpendingScreen', () => {
 
     await act(() => services.database.setData(SUMMARIES_PATH, [january]));
 
-    expect(screen.getByRole('radio', { name: /^January 2027/ })).toBeChecked();
+    expect(await screen.findByRole('radio', { name: /^January 2027/, checked: true })).toBeOnTheScreen();
   });
 
   it('shows six months, and earlier ones on request', async () => {
@@ -79,8 +84,8 @@ describe('SpendingScreen', () => {
 
     await user.press(screen.getByRole('button', { name: 'Show earlier months' }));
 
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Show earlier months' })).toBeNull());
     expect(screen.getAllByRole('radio')).toHaveLength(7);
-    expect(screen.queryByRole('button', { name: 'Show earlier months' })).toBeNull();
   });
 
   it('reads ten orders of a month at a time', async () => {
@@ -90,7 +95,7 @@ describe('SpendingScreen', () => {
 
     await user.press(screen.getByRole('button', { name: 'Show more orders' }));
 
-    expect(screen.getAllByText(/PK7M4Q2X/)).toHaveLength(12);
+    await waitFor(() => expect(screen.getAllByText(/PK7M4Q2X/)).toHaveLength(12));
   });
 
   it('shares the statement of the selected month', async () => {
