@@ -1,25 +1,23 @@
 import Share from 'lucide-react-native/icons/share';
 import { useRef } from 'react';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
 
 import { useTranslation } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
-import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+import { createThemedStyles, radii } from '../../theme';
 import { useDeviceAction } from '../orders/useDeviceAction';
-import { Button, Column } from '../ui';
+import { Button, Column, QrCode } from '../ui';
 
 const QR_SIZE = 196;
 
 /** A phone cannot scan its own screen, so the code can be saved as a picture for the banking app to open. */
 export function DuitNowQr({ payload }: { payload: string }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { t } = useTranslation();
   const { shareFile } = useServices();
   const runDeviceAction = useDeviceAction();
-  const svgRef = useRef<Svg | null>(null);
+  const svgRef = useRef<Svg>(null);
 
   function saveQr() {
     svgRef.current?.toDataURL((content) =>
@@ -32,16 +30,7 @@ export function DuitNowQr({ payload }: { payload: string }) {
   return (
     <Column align="center" gap="xs">
       <View accessible role="img" aria-label={t('checkout.pay.qr')} style={styles.frame}>
-        <QRCode
-          value={payload}
-          size={QR_SIZE}
-          quietZone={spacing.lg + spacing.xs}
-          color={colors.qrForeground}
-          backgroundColor={colors.qrBackground}
-          getRef={(svg: Svg | null) => {
-            svgRef.current = svg;
-          }}
-        />
+        <QrCode ref={svgRef} value={payload} size={QR_SIZE} />
       </View>
       <Button variant="link" size="small" icon={Share} label={t('checkout.pay.saveQr')} onPress={saveQr} />
     </Column>

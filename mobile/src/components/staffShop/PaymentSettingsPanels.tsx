@@ -1,9 +1,8 @@
 import { DEFAULT_SHOP_SETTINGS, shopSettingsFieldsSchema } from '@petik/domain';
-import QRCode from 'react-native-qrcode-svg';
 
 import { useTranslation } from '../../i18n';
-import { sizes, spacing, useTheme } from '../../theme';
-import { Column, FormTextField, Panel, Row, SectionHeading, SwitchRow, Text } from '../ui';
+import { sizes } from '../../theme';
+import { Column, FormTextField, Panel, QrCode, Row, SectionHeading, SwitchRow, Text } from '../ui';
 import type { SettingsForm } from './settingsFormValues';
 import { TimeRangeSteppers } from './TimeRangeSteppers';
 
@@ -13,19 +12,12 @@ const VERBATIM_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false } as c
 
 function QrPreview({ payloadText }: { payloadText: string }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const payload = shopSettingsFieldsSchema.shape.duitNowQrPayload.safeParse(payloadText).data;
   if (!payload) return null;
 
   return (
     <Row gap="md">
-      <QRCode
-        value={payload}
-        size={QR_SIZE}
-        quietZone={spacing.md}
-        color={colors.qrForeground}
-        backgroundColor={colors.qrBackground}
-      />
+      <QrCode value={payload} size={QR_SIZE} />
       <Column isFlexible>
         <Text color="textSecondary">{t('staffShop.settings.qrPreview')}</Text>
       </Column>

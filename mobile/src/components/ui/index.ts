@@ -15,6 +15,7 @@ export { IconButton } from './IconButton';
 export { ListRow, SwitchRow } from './ListRow';
 export { OptionRow, OptionTile } from './OptionRow';
 export { Divider, Panel, PanelSlice } from './Panel';
+export { QrCode } from './QrCode';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { SectionHeading } from './SectionHeading';
