@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { darkColors, lightColors, type Colors } from '../constants/colors';
 
@@ -25,6 +25,11 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps) {
   const systemScheme = useColorScheme();
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
+
+  useEffect(() => {
+    // System surfaces, such as the date picker, the share sheet and the navigation bar, follow this.
+    Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance);
+  }, [appearance]);
 
   useEffect(() => {
     // The root view shows during screen transitions and keyboard animations.

@@ -9,6 +9,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const ACTION_HEIGHT = 36;
 
@@ -35,6 +36,7 @@ export function Banner({ message, title, tone = 'neutral', icon, detail, action,
   const styles = useStyles();
   const { colors } = useTheme();
   const { background, text } = tones[tone];
+  useAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
   const isActionBelow = title !== undefined;
   const actionButton = action && (
     <Touchable

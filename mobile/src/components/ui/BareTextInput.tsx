@@ -13,6 +13,7 @@ import { fontFamilyByWeight } from '../../constants/fonts';
 import { MAX_FONT_SCALE, typography } from '../../constants/typography';
 import { createThemedStyles, useTheme } from '../../theme';
 import { SheetPhaseContext } from './Sheet';
+import { SheetInputFocusContext } from './useFocusedInputScroll';
 
 export type TextInputHandle = ComponentRef<typeof TextInput>;
 
@@ -24,10 +25,11 @@ export interface BareTextInputProps extends TextInputProps {
 const SheetTextInput = BottomSheetTextInput as ComponentType<BareTextInputProps>;
 
 /** A themed input without a frame. Inside a sheet it keeps the sheet above the keyboard. */
-export function BareTextInput({ ref, autoFocus, style, ...inputProps }: BareTextInputProps) {
+export function BareTextInput({ ref, autoFocus, onFocus, style, ...inputProps }: BareTextInputProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const sheetPhase = useContext(SheetPhaseContext);
+  const reportFocus = useContext(SheetInputFocusContext);
   const Input = sheetPhase ? SheetTextInput : TextInput;
   const inputRef = useRef<TextInputHandle>(null);
   useImperativeHandle<TextInputHandle | null, TextInputHandle | null>(ref, () => inputRef.current);
@@ -41,6 +43,10 @@ export function BareTextInput({ ref, autoFocus, style, ...inputProps }: BareText
     <Input
       ref={inputRef}
       autoFocus={autoFocus && !sheetPhase}
+      onFocus={(event) => {
+        reportFocus?.(inputRef.current);
+        onFocus?.(event);
+      }}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}

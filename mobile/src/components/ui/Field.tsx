@@ -3,6 +3,7 @@ import type { ViewProps } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Column } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -25,6 +26,8 @@ export function Field({
   style,
   children,
 }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error && `${label}: ${error}`);
+
   return (
     <Column gap="xs" isFlexible={isFlexible} style={style}>
       {!isLabelHidden && (

@@ -11,9 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { reserveToastClearance } from './toastClearance';
-
-/** Leaves room for the error message under a focused field. */
-const FOCUSED_FIELD_MARGIN = 48;
+import { FOCUSED_FIELD_MARGIN } from './useFocusedInputScroll';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Shown in the header under the title: a search field, segments or chips. */

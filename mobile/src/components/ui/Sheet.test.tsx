@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { useState } from 'react';
+import { act, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { useState, type ReactNode } from 'react';
 import { BackHandler } from 'react-native';
 import { renderScreen } from '../../testing';
 import { Button } from './Button';
@@ -11,15 +11,27 @@ function NoteField() {
   return <TextField label="Note" value={note} onChangeText={setNote} />;
 }
 
-function SheetExample() {
+function SheetExample({ children = <NoteField /> }: { children?: ReactNode }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Button label="Open" onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Example">
-        <NoteField />
+        {children}
       </Sheet>
     </>
+  );
+}
+
+function NestedSheetExample() {
+  const [isOpen, setIsOpen] = useState(true);
+  const [count, setCount] = useState(0);
+  return (
+    <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={`Count ${count}`}>
+      <SheetExample>
+        <Button label="Add one" onPress={() => setCount(count + 1)} />
+      </SheetExample>
+    </Sheet>
   );
 }
 
@@ -35,6 +47,29 @@ it('consumes Android back to close', async () => {
 
   expect(isConsumed).toBe(true);
   expect(screen.queryByLabelText('Note')).toBeNull();
+});
+
+it('leaves Android back to a nested sheet after its parent renders again', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { user } = await renderScreen(NestedSheetExample);
+  await user.press(await screen.findByRole('button', { name: 'Open' }));
+  await user.press(await screen.findByRole('button', { name: 'Add one' }));
+
+  await act(() => addBackListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+  expect(screen.queryByRole('heading', { name: 'Example' })).toBeNull();
+  expect(screen.getByRole('heading', { name: 'Count 1' })).toBeOnTheScreen();
+});
+
+it('hides the screen from screen readers while it is open', async () => {
+  const { user } = await renderScreen(SheetExample);
+  const openButton = screen.getByRole('button', { name: 'Open' });
+
+  await user.press(openButton);
+  expect(isHiddenFromAccessibility(openButton)).toBe(true);
+
+  await user.press(await screen.findByRole('button', { name: 'Close' }));
+  expect(isHiddenFromAccessibility(openButton)).toBe(false);
 });
 
 it('mounts its content afresh at each opening', async () => {

@@ -1,10 +1,19 @@
 import { BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { createContext, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durationsMs, spacing } from '../../theme';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+import { SheetStackLayer, useSheetStackEntry } from './SheetStack';
 import { SheetGuardContext, useSheetGuard } from './useSheetGuard';
 
 const ANIMATION_CONFIG = { duration: durationsMs.transition };
@@ -33,6 +42,7 @@ function PresentedSheet({ isOpen, onClose, title, subtitle, children, footer }: 
   const insets = useSafeAreaInsets();
   const [phase, setPhase] = useState<'opening' | 'open'>('opening');
   const modalRef = useRef<BottomSheetModal>(null);
+  const sheetId = useSheetStackEntry(isOpen);
   const guard = useSheetGuard(isOpen, onClose);
   const { isGuarded, blockClose, requestClose } = guard;
   // The library calls the handlers that it had when an animation began, so they read the current state from here.
@@ -51,14 +61,16 @@ function PresentedSheet({ isOpen, onClose, title, subtitle, children, footer }: 
     else modalRef.current?.dismiss();
   }, [isOpen]);
 
+  // The latest subscriber receives Android back first, so only opening subscribes and the top sheet is that one.
+  const closeOnBack = useEffectEvent(() => requestClose());
   useEffect(() => {
     if (!isOpen) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
+      closeOnBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isOpen, requestClose]);
+  }, [isOpen]);
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
@@ -92,22 +104,24 @@ function PresentedSheet({ isOpen, onClose, title, subtitle, children, footer }: 
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        aria-hidden={!isOpen}
-        onAccessibilityEscape={requestClose}
-        style={{ flex: 1, pointerEvents: isOpen ? 'auto' : 'none' }}
-      >
-        <SheetPhaseContext value={phase}>
-          <SheetGuardContext value={guard}>
-            <SheetContent title={title} subtitle={subtitle} onClose={requestClose} footer={footer}>
-              {children}
-            </SheetContent>
-          </SheetGuardContext>
-        </SheetPhaseContext>
-      </View>
+      <SheetStackLayer sheetId={sheetId}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          aria-hidden={!isOpen}
+          onAccessibilityEscape={requestClose}
+          style={{ flex: 1, pointerEvents: isOpen ? 'auto' : 'none' }}
+        >
+          <SheetPhaseContext value={phase}>
+            <SheetGuardContext value={guard}>
+              <SheetContent title={title} subtitle={subtitle} onClose={requestClose} footer={footer}>
+                {children}
+              </SheetContent>
+            </SheetGuardContext>
+          </SheetPhaseContext>
+        </View>
+      </SheetStackLayer>
     </BottomSheetModal>
   );
 }

@@ -1,12 +1,14 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { reserveToastClearance } from './toastClearance';
+import { SheetInputFocusContext, useFocusedInputScroll } from './useFocusedInputScroll';
 
 export interface SheetContentProps {
   /** Must set `isOpen` to false. Called for the Close button, the backdrop, a drag and Android back. */
@@ -22,14 +24,29 @@ export interface SheetContentProps {
 export function SheetContent({ onClose, title, subtitle, children, footer }: SheetContentProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const bottomPadding = useSafeAreaInsets().bottom + spacing.lg;
+  const insets = useSafeAreaInsets();
+  const bottomPadding = insets.bottom + spacing.lg;
   const [footerHeight, setFooterHeight] = useState(spacing.md + sizes.button + bottomPadding);
+  const { scrollViewRef, contentRef, setFocusedInput, scrollToFocusedInput } = useFocusedInputScroll(
+    footer ? footerHeight : 0,
+  );
+
+  // Without a footer, the initial `footerHeight` clears a button at the end of the content.
+  useEffect(
+    () => reserveToastClearance({ tabBarHeight: 0, footerHeight: footerHeight - insets.bottom }),
+    [footerHeight, insets.bottom],
+  );
 
   // The sheet takes its height from the scrolled content, so the footer lies over space reserved in it.
   return (
     <>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        ref={scrollViewRef}
+        onLayout={scrollToFocusedInput}
+        keyboardShouldPersistTaps="handled"
+      >
         <Column
+          ref={contentRef}
           gap="lg"
           style={[styles.content, { paddingBottom: footer ? footerHeight + spacing.xs : bottomPadding }]}
         >
@@ -42,7 +59,7 @@ export function SheetContent({ onClose, title, subtitle, children, footer }: She
             </Column>
             <IconButton icon={X} label={t('common.actions.close')} onPress={onClose} />
           </Row>
-          {children}
+          <SheetInputFocusContext value={setFocusedInput}>{children}</SheetInputFocusContext>
         </Column>
       </BottomSheetScrollView>
       {footer ? (

@@ -1,7 +1,9 @@
+import type { ComponentRef, Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { spacing, type SpacingName } from '../../constants/layout';
 
 interface StackProps extends ViewProps {
+  ref?: Ref<ComponentRef<typeof View>>;
   gap?: SpacingName;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

@@ -31,6 +31,8 @@ export function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         { fontSize, lineHeight, color: colors[color], textAlign: align, fontVariant: ['tabular-nums'] },
+        // Without this, a phone lets text in a row push past the row's edge instead of wrapping.
+        { flexShrink: 1 },
         isBoldChinese ? { fontWeight: '700' } : { fontFamily: fontFamilyByWeight[fontWeight] },
         isStruckThrough && { textDecorationLine: 'line-through' },
         style,

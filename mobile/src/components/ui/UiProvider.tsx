@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useTheme } from '../../theme';
+import { SheetStackLayer, SheetStackProvider } from './SheetStack';
 import { ToastHost } from './toast';
 
 /** Hosts sheets and toasts. Their content sees only the providers above this one. */
@@ -12,7 +13,11 @@ export function UiProvider({ children }: { children: ReactNode }) {
   return (
     <KeyboardProvider>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetStackProvider>
+        <BottomSheetModalProvider>
+          <SheetStackLayer sheetId={null}>{children}</SheetStackLayer>
+        </BottomSheetModalProvider>
+      </SheetStackProvider>
       <ToastHost />
     </KeyboardProvider>
   );

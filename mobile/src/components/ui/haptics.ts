@@ -1,9 +1,20 @@
-import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  impactAsync,
+  ImpactFeedbackStyle,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
+
+// On Android the cross-platform functions run the vibrator, even when the user has turned touch feedback off.
 
 export function playSelectionHaptic(): void {
-  void selectionAsync();
+  void (Platform.OS === 'android' ? performAndroidHapticsAsync(AndroidHaptics.Clock_Tick) : selectionAsync());
 }
 
 export function playImpactHaptic(): void {
-  void impactAsync(ImpactFeedbackStyle.Medium);
+  void (Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Long_Press)
+    : impactAsync(ImpactFeedbackStyle.Medium));
 }
