@@ -1,7 +1,7 @@
 import type { CartSummary } from '@petik/domain';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useRef, useState } from 'react';
+import { useWindowDimensions, type FlatList } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 
 import { useRemoveCartLines } from '../../hooks/useRemoveCartLines';
@@ -42,13 +42,25 @@ export function CartLineList({ summary }: { summary: CartSummary }) {
   const styles = useStyles();
   // A swipe can start on a button, and must not end by pressing it.
   const [swipingProductId, setSwipingProductId] = useState<string | null>(null);
+  const listRef = useRef<FlatList>(null);
   const getPosition = (index: number) => ({
     isFirst: index === 0,
     isLast: index === summary.lines.length - 1,
   });
 
+  function removeSwipedLine(productId: string) {
+    // A swipe locks scrolling, and the row's timer that would unlock it ends when the row unmounts.
+    listRef.current?.setNativeProps({ scrollEnabled: true });
+    setSwipingProductId(null);
+    removeCartLines([productId]);
+  }
+
   return (
     <SwipeListView
+      listViewRef={(list: unknown) => {
+        // The typings name SwipeListView, but the library passes its FlatList.
+        listRef.current = list as FlatList | null;
+      }}
       data={summary.lines}
       keyExtractor={({ line }) => line.productId}
       renderItem={({ item, index }) => (
@@ -70,10 +82,7 @@ export function CartLineList({ summary }: { summary: CartSummary }) {
       swipeToOpenPercent={SWIPE_TO_REMOVE_PERCENT}
       swipeGestureBegan={setSwipingProductId}
       onRowDidClose={() => setSwipingProductId(null)}
-      onRowDidOpen={(productId) => {
-        setSwipingProductId(null);
-        removeCartLines([productId]);
-      }}
+      onRowDidOpen={removeSwipedLine}
       {...SWIPE_SPRING}
     />
   );
