@@ -35,6 +35,7 @@ function readBase64(file: File): Promise<string> {
 export const browserServices: Partial<DeviceServices> = {
   DatePicker: BrowserDatePicker,
   shareFile: async (file) => downloadFile(file),
+  removeSharedFiles: async () => {},
   shareText: async (text) =>
     downloadFile({ fileName: 'shared.txt', mimeType: 'text/plain', content: text, encoding: 'utf8' }),
   async pickFile({ mimeTypes, maxByteCount }) {

@@ -85,6 +85,7 @@ export function createFakeServices({ dataByPath, functions = {}, storage }: Fake
       isVisible ? <TextInput aria-label="Date picker" onChangeText={onConfirm} /> : null,
     shareText: jest.fn(async () => {}),
     shareFile: jest.fn(async () => {}),
+    removeSharedFiles: jest.fn(async () => {}),
     pickFile: jest.fn().mockResolvedValue({ kind: 'cancelled' }),
     pickPhotos: jest.fn().mockResolvedValue({ kind: 'cancelled' }),
     copyText: jest.fn(async () => {}),

@@ -8,7 +8,7 @@ import { AppState, Linking, Share } from 'react-native';
 
 import type { DeviceServices } from '../types';
 import { DatePicker } from './DatePicker';
-import { pickFile, shareFile } from './files';
+import { pickFile, removeSharedFiles, shareFile } from './files';
 import { pickPhotos } from './pickPhotos';
 
 export function createDeviceServices(): DeviceServices {
@@ -34,6 +34,7 @@ export function createDeviceServices(): DeviceServices {
       await Share.share({ message: text });
     },
     shareFile,
+    removeSharedFiles,
     pickFile,
     pickPhotos,
     async copyText(text) {

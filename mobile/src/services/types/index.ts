@@ -37,6 +37,8 @@ export type DeviceServices = {
   DatePicker: ComponentType<DatePickerProps>;
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copies that `shareFile` left on the device. */
+  removeSharedFiles(): Promise<void>;
   pickFile(options: { mimeTypes: string[]; maxByteCount: number }): Promise<PickFileResult>;
   pickPhotos(options: { source: 'camera' | 'library'; maxCount: number }): Promise<PickPhotosResult>;
   copyText(text: string): Promise<void>;

@@ -117,6 +117,15 @@ describe('session', () => {
 });
 
 describe('sign-out', () => {
+  it('removes the invoices and statements that were shared', async () => {
+    const { store, services } = await launchSignedIn();
+
+    await store.dispatch(signOut());
+    await flushPendingWork();
+
+    expect(services.removeSharedFiles).toHaveBeenCalledTimes(1);
+  });
+
   it('leaves a consumer no cart or contract price of the business that signed out', async () => {
     const { store, services, signIn } = await launchSignedIn({
       ...buildServerData('next-user'),

@@ -21,11 +21,12 @@ async function startSession(store: AppStore, { storage }: Services, user: AuthUs
   store.dispatch(sessionStarted({ user, storedData: await readUserData(storage, user.id) }));
 }
 
-async function endSession(store: AppStore, { storage, crashReporter }: Services) {
+async function endSession(store: AppStore, { storage, removeSharedFiles, crashReporter }: Services) {
   store.dispatch(sessionEnded());
   store.dispatch(liveQueryApi.util.resetApiState());
   store.dispatch(serverReachabilityChanged(true));
   await removeUserEntries(storage).catch(crashReporter.record);
+  await removeSharedFiles().catch(crashReporter.record);
 }
 
 /** Auth can wait on the network before it reports the user, so the last user's data is shown without it. */
