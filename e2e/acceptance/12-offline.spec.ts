@@ -14,7 +14,7 @@ test('a launch in airplane mode shows the stored catalog with a warning, and Che
     cart,
   });
   const productCard = page.getByText(/^RM\s\d/).first();
-  const warning = page.getByText(t('cart.offline.pricesMayHaveChanged')).filter({ visible: true });
+  const warning = page.getByText(t('common.offline.pricesMayHaveChanged')).filter({ visible: true });
   await expect(productCard).toBeVisible();
   await waitUntilCatalogIsStored(page);
 

@@ -54,7 +54,7 @@ test('a connected phone that cannot reach the server is offline, and catches up 
     path: '/Tabs/Cart',
     cart,
   });
-  const warning = page.getByText(t('cart.offline.pricesMayHaveChanged'));
+  const warning = page.getByText(t('common.offline.pricesMayHaveChanged'));
   const setVisibility = (visibilityState: DocumentVisibilityState) =>
     page.evaluate((value) => {
       Object.defineProperty(document, 'visibilityState', { value, configurable: true });

@@ -97,6 +97,6 @@ scene('first launch', async ({ data, openApp, capture }) => {
   await capture('session-loading');
 
   await network.goOffline();
-  await expect(page.getByText(t('cart.offline.firstLaunch'))).toBeVisible();
+  await expect(page.getByText(t('common.offline.firstLaunch'))).toBeVisible();
   await capture('session-offline');
 });

@@ -44,7 +44,7 @@ scene('business home and search', async ({ data, openApp, capture }) => {
 
   await getButton(t('common.actions.back')).click();
   await network.goOffline();
-  await expect(page.getByText(t('cart.offline.pricesMayHaveChanged'))).toBeVisible();
+  await expect(page.getByText(t('common.offline.pricesMayHaveChanged'))).toBeVisible();
   await capture('home-offline');
 });
 

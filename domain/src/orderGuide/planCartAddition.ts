@@ -3,10 +3,11 @@ import { addQty, calculateLineTotalSen, roundDownToStep, subtractQty, sumSen } f
 import {
   type BuyerTerms,
   calculateLinePrice,
+  findReachedTier,
   findThresholdHint,
   mergeLinesByProduct,
+  type PriceTier,
   type ThresholdHint,
-  type Tier,
 } from '../pricing';
 
 interface ProductQty {
@@ -21,7 +22,9 @@ export interface PlannedRow {
   maxQty: number;
   isLimitedByStock: boolean;
   cartQty: number;
-  tier: Tier;
+  /** What the cart and the other rows add to this product's cart line. */
+  otherQty: number;
+  tierKind: PriceTier['kind'];
   unitPriceSen: number;
   /** Of the product's whole cart line. */
   lineTotalSen: number;
@@ -64,17 +67,19 @@ export function planCartAddition<Request extends { product: Product; qty: number
   const rows = allocations.map(({ request, qty, maxQty }) => {
     const { product } = request;
     const cartLine = { product, qty: lineQtyById.get(product.id) ?? 0, ...input.getBuyerTerms(product.id) };
-    const { tier, unitPriceSen, lineTotalSen } = calculateLinePrice(cartLine);
+    const otherQty = subtractQty(cartLine.qty, qty);
+    const { unitPriceSen, lineTotalSen } = calculateLinePrice(cartLine);
     const hint = qty > 0 ? findThresholdHint(cartLine) : null;
     const plan: PlannedRow = {
       qty,
       maxQty,
       isLimitedByStock: qty < request.qty,
       cartQty: cartQtyById.get(product.id) ?? 0,
-      tier,
+      otherQty,
+      tierKind: findReachedTier(cartLine).kind,
       unitPriceSen,
       lineTotalSen,
-      hint: hint && { ...hint, rowQty: addQty(qty, subtractQty(hint.qty, cartLine.qty)) },
+      hint: hint && { ...hint, rowQty: subtractQty(hint.qty, otherQty) },
     };
     return { ...request, plan };
   });

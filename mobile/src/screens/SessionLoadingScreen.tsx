@@ -22,7 +22,7 @@ export function SessionLoadingScreen() {
     <Screen
       title="Petik"
       footer={
-        <Button variant="secondary" label={t('cart.app.signOut')} onPress={() => dispatch(signOut())} />
+        <Button variant="secondary" label={t('profile.signOut.action')} onPress={() => dispatch(signOut())} />
       }
     >
       <LoadFailure status={isOffline ? 'offline' : 'error'} />

@@ -8,7 +8,7 @@ function CrashScreen({ onRetry }: { onRetry(): void }) {
   const { t } = useTranslation();
   return (
     <Screen header={null}>
-      <ErrorState title={t('cart.app.crashTitle')} message={t('cart.app.crashMessage')} onRetry={onRetry} />
+      <ErrorState title={t('common.crash.title')} message={t('common.crash.message')} onRetry={onRetry} />
     </Screen>
   );
 }

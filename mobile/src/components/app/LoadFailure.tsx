@@ -10,6 +10,6 @@ export function LoadFailure({ status }: { status: 'offline' | 'error' }) {
 
   if (status === 'error') return <ErrorState onRetry={retry} />;
   return (
-    <ErrorState title={t('cart.offline.title')} message={t('cart.offline.firstLaunch')} onRetry={retry} />
+    <ErrorState title={t('common.offline.title')} message={t('common.offline.firstLaunch')} onRetry={retry} />
   );
 }

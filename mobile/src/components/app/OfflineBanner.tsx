@@ -31,11 +31,11 @@ function StalePricesBanner() {
     <Banner
       tone="warning"
       icon={WifiOff}
-      message={t('cart.offline.pricesMayHaveChanged')}
+      message={t('common.offline.pricesMayHaveChanged')}
       detail={
         updatedAt === null || hasListenerFailed
           ? undefined
-          : t('cart.offline.updatedAt', { time: formatUpdateTime(updatedAt) })
+          : t('common.offline.updatedAt', { time: formatUpdateTime(updatedAt) })
       }
       action={
         hasListenerFailed
@@ -55,7 +55,7 @@ export function OfflineBanner({ hasPrices = false }: { hasPrices?: boolean }) {
 
   if (hasPrices) return isOffline || hasListenerFailed ? <StalePricesBanner /> : null;
   return isOffline ? (
-    <Banner tone="warning" icon={WifiOff} message={t('cart.offline.title')} style={styles.banner} />
+    <Banner tone="warning" icon={WifiOff} message={t('common.offline.title')} style={styles.banner} />
   ) : null;
 }
 

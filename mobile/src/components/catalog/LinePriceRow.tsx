@@ -1,14 +1,20 @@
-import { calculateLinePrice, findReachedTier, type Product } from '@petik/domain';
+import { addQty, calculateLineTotalSen, findReachedTier, type Product } from '@petik/domain';
 import { useBuyerTerms } from '../../hooks/useBuyerTerms';
 import { useTranslation } from '../../i18n';
 import { Column, Row, Text } from '../ui';
 import { TierPriceText } from './TierPriceText';
 
+interface LinePriceRowProps {
+  product: Product;
+  qty: number | null;
+  /** The rest of the cart line that `qty` joins. It counts towards the tier and not the total. */
+  otherQty?: number;
+}
+
 /** Shows the tier, unit price and total of `qty`, and a dash while `qty` is null. */
-export function LinePriceRow({ product, qty }: { product: Product; qty: number | null }) {
+export function LinePriceRow({ product, qty, otherQty = 0 }: LinePriceRowProps) {
   const { formatMoney } = useTranslation();
-  const line = { product, qty: qty ?? 0, ...useBuyerTerms(product.id) };
-  const tier = findReachedTier(line);
+  const tier = findReachedTier({ product, qty: addQty(qty ?? 0, otherQty), ...useBuyerTerms(product.id) });
 
   return (
     <Row accessible>
@@ -17,7 +23,9 @@ export function LinePriceRow({ product, qty }: { product: Product; qty: number |
           <TierPriceText tierKind={tier.kind} unitPriceSen={tier.unitPriceSen} unit={product.unit} />
         )}
       </Column>
-      <Text variant="price">{qty === null ? '–' : formatMoney(calculateLinePrice(line).lineTotalSen)}</Text>
+      <Text variant="price">
+        {qty === null ? '–' : formatMoney(calculateLineTotalSen(qty, tier.unitPriceSen))}
+      </Text>
     </Row>
   );
 }

@@ -10,6 +10,7 @@ const MAX_QTY_TEXT_LENGTH = 12;
 interface QuantityFormProps {
   product: Product;
   qty: number;
+  otherQty?: number;
   canRemove: boolean;
   onSubmit: (qty: number) => void;
 }
@@ -28,7 +29,7 @@ export function QuantitySheet({
   );
 }
 
-function QuantityForm({ product, qty, canRemove, onSubmit }: QuantityFormProps) {
+function QuantityForm({ product, qty, otherQty, canRemove, onSubmit }: QuantityFormProps) {
   const translation = useTranslation();
   const { t, formatQty, formatUnit } = translation;
   const [qtyText, setQtyText] = useState(String(qty));
@@ -64,7 +65,7 @@ function QuantityForm({ product, qty, canRemove, onSubmit }: QuantityFormProps) 
         selectTextOnFocus
         onSubmitEditing={submitQty}
       />
-      <LinePriceRow product={product} qty={validQty} />
+      <LinePriceRow product={product} qty={validQty} otherQty={otherQty} />
       <Row>
         {canRemove && (
           <Button label={t('common.actions.remove')} variant="secondary" onPress={() => onSubmit(0)} />

@@ -1,4 +1,11 @@
-import { findReachedTier, getMaxOrderQty, getNextQty, getPreviousQty, type Product } from '@petik/domain';
+import {
+  addQty,
+  findReachedTier,
+  getMaxOrderQty,
+  getNextQty,
+  getPreviousQty,
+  type Product,
+} from '@petik/domain';
 import { useState } from 'react';
 import { useBuyerTerms } from '../../hooks/useBuyerTerms';
 import { useTranslation } from '../../i18n';
@@ -9,6 +16,8 @@ import { QuantitySheet } from './QuantitySheet';
 interface QuantityStepperProps extends Pick<StepperProps, 'variant' | 'size' | 'style'> {
   product: Product;
   qty: number;
+  /** The rest of the cart line that `qty` joins, which counts towards its tier. */
+  otherQty?: number;
   onChange: (qty: number) => void;
   /** Allows a quantity of 0. */
   canRemove?: boolean;
@@ -17,6 +26,7 @@ interface QuantityStepperProps extends Pick<StepperProps, 'variant' | 'size' | '
 export function QuantityStepper({
   product,
   qty,
+  otherQty = 0,
   onChange,
   canRemove = false,
   ...stepperProps
@@ -30,8 +40,8 @@ export function QuantityStepper({
   const isAtMaximum = qty >= getMaxOrderQty(product);
 
   function changeQty(newQty: number) {
-    const getUnitPriceSen = (lineQty: number) =>
-      findReachedTier({ product, qty: lineQty, ...buyerTerms }).unitPriceSen;
+    const getUnitPriceSen = (ownQty: number) =>
+      findReachedTier({ product, qty: addQty(ownQty, otherQty), ...buyerTerms }).unitPriceSen;
     if (getUnitPriceSen(newQty) < getUnitPriceSen(qty)) playImpactHaptic();
     else playSelectionHaptic();
     onChange(newQty);
@@ -67,6 +77,7 @@ export function QuantityStepper({
         onClose={() => setIsSheetOpen(false)}
         product={product}
         qty={qty}
+        otherQty={otherQty}
         canRemove={canRemove}
         onSubmit={(typedQty) => {
           setIsSheetOpen(false);

@@ -58,7 +58,13 @@ export function ListReviewRow({ row, onEdit, onChooseProduct, onSearch }: ListRe
   );
   const control =
     plan.qty > 0 ? (
-      <QuantityStepper product={product} qty={plan.qty} onChange={changeQty} canRemove />
+      <QuantityStepper
+        product={product}
+        qty={plan.qty}
+        otherQty={plan.otherQty}
+        onChange={changeQty}
+        canRemove
+      />
     ) : (
       <Button variant="secondary" size="small" label={t('quickOrder.review.skip')} onPress={skipLine} />
     );

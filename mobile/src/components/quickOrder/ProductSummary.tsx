@@ -1,22 +1,21 @@
-import { getStockLevel, type Product, type Tier } from '@petik/domain';
+import { getStockLevel, type PlannedRow, type Product } from '@petik/domain';
 import type { ReactNode } from 'react';
 
 import { useTranslation } from '../../i18n';
 import { ProductThumbnail } from '../catalog/ProductThumbnail';
+import { TierPriceText } from '../catalog/TierPriceText';
 import { Column, Row, Text } from '../ui';
 
 interface ProductSummaryProps {
   product: Product;
   caption: string;
-  price: { tier: Tier; unitPriceSen: number };
+  price: Pick<PlannedRow, 'tierKind' | 'unitPriceSen'>;
   /** Badges that follow the price. */
   children?: ReactNode;
 }
 
 export function ProductSummary({ product, caption, price, children }: ProductSummaryProps) {
-  const { t, formatUnitPrice, localizeText } = useTranslation();
-  const priceText = formatUnitPrice(price.unitPriceSen, product.unit);
-  const isWholesale = price.tier === 'wholesale';
+  const { localizeText } = useTranslation();
 
   return (
     <Row gap="md">
@@ -26,9 +25,7 @@ export function ProductSummary({ product, caption, price, children }: ProductSum
         <Text variant="caption" color="textSecondary" numberOfLines={3}>
           {caption}
         </Text>
-        <Text variant="captionBold" color={isWholesale ? 'accentText' : 'text'}>
-          {isWholesale ? `${priceText} · ${t('common.tier.wholesale')}` : priceText}
-        </Text>
+        <TierPriceText tierKind={price.tierKind} unitPriceSen={price.unitPriceSen} unit={product.unit} />
         {children}
       </Column>
     </Row>

@@ -1,6 +1,7 @@
 import {
-  calculateLinePrice,
+  addQty,
   calculatePriceChangeSen,
+  findReachedTier,
   getInitialQty,
   getMaxOrderQty,
   getStockLevel,
@@ -47,6 +48,7 @@ export function UsualRow({ entry, plan, onChangeQty }: UsualRowProps) {
   const buyerTerms = useBuyerTerms(product.id);
   const suggestedQty = usualQty ?? getInitialQty({ product, ...buyerTerms });
   const suggestedQtyText = formatQty(suggestedQty, product.unit);
+  const suggestedTier = findReachedTier({ product, qty: addQty(suggestedQty, plan.otherQty), ...buyerTerms });
   const priceChangeSen = calculatePriceChangeSen(entry, buyerTerms);
   const stockLevel = getStockLevel(product);
   const isChosen = plan.qty > 0;
@@ -59,7 +61,7 @@ export function UsualRow({ entry, plan, onChangeQty }: UsualRowProps) {
           ? t('quickOrder.usuals.orderCount', { count: orderCount })
           : t('quickOrder.usuals.favorite')
       }
-      price={isChosen ? plan : calculateLinePrice({ product, qty: suggestedQty, ...buyerTerms })}
+      price={isChosen ? plan : { tierKind: suggestedTier.kind, unitPriceSen: suggestedTier.unitPriceSen }}
     >
       {priceChangeSen !== 0 && <PriceChange changeSen={priceChangeSen} />}
       {stockLevel !== 'inStock' && !plan.isLimitedByStock && (
@@ -72,7 +74,13 @@ export function UsualRow({ entry, plan, onChangeQty }: UsualRowProps) {
     </ProductSummary>
   );
   const control = isChosen ? (
-    <QuantityStepper product={product} qty={plan.qty} onChange={onChangeQty} canRemove />
+    <QuantityStepper
+      product={product}
+      qty={plan.qty}
+      otherQty={plan.otherQty}
+      onChange={onChangeQty}
+      canRemove
+    />
   ) : (
     <Button
       variant="tonal"

@@ -24,7 +24,7 @@ function UsualsPlaceholder({ status, retry }: ReturnType<typeof useOrderGuide>) 
   if (status === 'offline') {
     return (
       <ErrorState
-        title={t('cart.offline.title')}
+        title={t('common.offline.title')}
         message={t('quickOrder.usuals.offlineMessage')}
         onRetry={retry}
       />

@@ -47,17 +47,6 @@ export const cart = defineMessages({
       deliveryTo: 'Delivery to {{postcode}}',
       deliveryUnknown: 'Shown at checkout',
     },
-    offline: {
-      title: "You're offline",
-      pricesMayHaveChanged: 'Prices may have changed',
-      updatedAt: 'Updated {{time}}',
-      firstLaunch: 'Connect to the internet once, and the shop will be here offline too.',
-    },
-    app: {
-      signOut: 'Sign out',
-      crashTitle: 'Something went wrong',
-      crashMessage: 'Your cart is safe. Please try again.',
-    },
   },
   zh: {
     title: '购物车',
@@ -97,17 +86,6 @@ export const cart = defineMessages({
       saving: '批发价为您省下 {{amount}}',
       deliveryTo: '运费（送至 {{postcode}}）',
       deliveryUnknown: '结账时显示',
-    },
-    offline: {
-      title: '目前离线',
-      pricesMayHaveChanged: '价格可能已变动',
-      updatedAt: '更新于 {{time}}',
-      firstLaunch: '先连上网络一次，之后离线也能浏览。',
-    },
-    app: {
-      signOut: '退出登录',
-      crashTitle: '出了点问题',
-      crashMessage: '购物车里的商品还在，请再试一次。',
     },
   },
   ms: {
@@ -155,17 +133,6 @@ export const cart = defineMessages({
       saving: 'Anda jimat {{amount}} dengan harga borong',
       deliveryTo: 'Penghantaran ke {{postcode}}',
       deliveryUnknown: 'Dikira semasa memesan',
-    },
-    offline: {
-      title: 'Anda di luar talian',
-      pricesMayHaveChanged: 'Harga mungkin telah berubah',
-      updatedAt: 'Dikemas kini {{time}}',
-      firstLaunch: 'Sambung ke internet sekali, dan kedai boleh dilihat di luar talian selepas itu.',
-    },
-    app: {
-      signOut: 'Log keluar',
-      crashTitle: 'Ada masalah berlaku',
-      crashMessage: 'Troli anda selamat. Sila cuba lagi.',
     },
   },
 });

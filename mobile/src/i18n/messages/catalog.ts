@@ -99,7 +99,6 @@ export const catalog = defineMessages({
       alternatives: 'In stock instead',
       hiddenTitle: 'No longer available',
       hiddenMessage: 'This vegetable has been taken off the stall for now.',
-      browse: 'Browse vegetables',
     },
     tiers: {
       perUnit: 'per {{unit}}',
@@ -215,7 +214,6 @@ export const catalog = defineMessages({
       alternatives: '有货的替代选择',
       hiddenTitle: '商品已下架',
       hiddenMessage: '这款蔬菜暂时停售。',
-      browse: '去选菜',
     },
     tiers: {
       perUnit: '每{{unit}}',
@@ -331,7 +329,6 @@ export const catalog = defineMessages({
       alternatives: 'Pilihan lain yang ada stok',
       hiddenTitle: 'Tidak dijual lagi',
       hiddenMessage: 'Sayur ini tidak dijual buat masa ini.',
-      browse: 'Lihat sayur',
     },
     tiers: {
       perUnit: 'setiap {{unit}}',

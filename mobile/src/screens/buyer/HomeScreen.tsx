@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { LoadFailure } from '../../components/app/LoadFailure';
 import { OfflineBanner } from '../../components/app/OfflineBanner';
-import { BusinessStatusBanner } from '../../components/catalog/home/BusinessStatusBanner';
+import { RetailPriceBanner } from '../../components/catalog/home/RetailPriceBanner';
 import { HomeHeader } from '../../components/catalog/home/HomeHeader';
 import { useHomeSections } from '../../components/catalog/home/useHomeSections';
 import {
@@ -49,12 +49,12 @@ export function HomeScreen() {
           key={selectedCategoryId}
           ref={gridRef}
           sections={sections}
-          header={<BusinessStatusBanner />}
+          header={<RetailPriceBanner />}
         />
       )}
       {status === 'ready' && !hasProducts && (
         <>
-          <BusinessStatusBanner />
+          <RetailPriceBanner />
           <EmptyState
             art={['kangkung', 'tomato']}
             title={t('catalog.home.emptyTitle')}

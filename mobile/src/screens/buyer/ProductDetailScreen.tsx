@@ -25,7 +25,7 @@ export function ProductDetailScreen({ route, navigation }: ScreenProps<'ProductD
           art={['cucumber', 'tomato']}
           title={t('catalog.detail.hiddenTitle')}
           message={t('catalog.detail.hiddenMessage')}
-          action={{ label: t('catalog.detail.browse'), onPress: () => openTab('Home') }}
+          action={{ label: t('cart.empty.browse'), onPress: () => openTab('Home') }}
         />
       )}
     </Screen>

@@ -6,7 +6,7 @@ import {
   buildProduct,
   buildUser,
 } from '@petik/domain/testing';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { productsReceived, selectCartLines } from '../../store';
 import { renderScreen } from '../../testing';
@@ -49,7 +49,7 @@ describe('My usuals', () => {
   it('shows the tier price of the usual quantity and its change since the last order', async () => {
     await renderUsuals();
 
-    expect(await screen.findByText('RM 2.80 / kg · Wholesale')).toBeOnTheScreen();
+    expect(await screen.findByText('Wholesale · RM 2.80 / kg')).toBeOnTheScreen();
     expect(screen.getByText('Down RM 0.20')).toBeOnTheScreen();
   });
 
@@ -129,4 +129,23 @@ describe('My usuals', () => {
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
+});
+
+it('labels a contract price as the cart does', async () => {
+  await renderUsuals({ contractPrices: [{ productId: 'amaranth', priceSen: 260 }] });
+
+  expect(await screen.findByText('Your price · RM 2.60 / kg')).toBeOnTheScreen();
+});
+
+it('counts the cart toward the tier of a suggested and of a typed quantity', async () => {
+  const cartLines = [createCartLine({ product: amaranth, qty: 6, isApprovedBusiness: true })];
+  const orders = [buildOrder({ lines: [buildOrderLine({ productId: 'amaranth', qty: 4 })] })];
+  const { user } = await renderUsuals({ cartLines }, orders);
+  expect(await screen.findByText('Wholesale · RM 2.80 / kg')).toBeOnTheScreen();
+
+  await user.press(screen.getByRole('button', { name: 'Add 4 kg of Amaranth' }));
+  await user.press(screen.getByRole('button', { name: /Type an amount/ }));
+  await fireEvent.changeText(await screen.findByLabelText('Quantity'), '5');
+
+  expect(screen.getByText('RM 14.00')).toBeOnTheScreen();
 });

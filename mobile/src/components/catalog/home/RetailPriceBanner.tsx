@@ -8,7 +8,7 @@ import { Banner } from '../../ui';
 const bannerStyle = { marginHorizontal: spacing.sm, marginBottom: spacing.sm };
 
 /** Tells a pending or rejected business why it sees retail prices. */
-export function BusinessStatusBanner() {
+export function RetailPriceBanner() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const businessProfile = useAppSelector(selectBusinessProfile);
