@@ -32,9 +32,32 @@ const platformImport = {
   regex: '^(react|expo|node:)',
   message: 'domain/ runs in the app and on the server, so it imports no platform.',
 };
+const unthemedTextImport = {
+  regex: '^react-native$',
+  importNames: ['Text', 'TextInput'],
+  allowTypeImports: true,
+  message: 'Use the UI kit, which sets the font family by weight and limits the text size.',
+};
 const restrictImports = (...patterns) => ({
   '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
 });
+
+const developmentFlag = { name: '__DEV__', message: 'Pass the difference in from dev/.' };
+
+/** The type check, Jest and the browser preview all accept these. */
+const browserGlobals = ['crypto', 'document', 'localStorage', 'location', 'navigator', 'window'].map(
+  (name) => ({
+    name,
+    message: 'A phone does not have this browser API. Use a service.',
+  }),
+);
+const propertiesMissingInHermes = [
+  { object: 'Intl', allowProperties: ['Collator', 'NumberFormat'] },
+  ...['formatToParts', 'formatRange', 'fromAsync', 'groupBy', 'toSorted'].map((property) => ({ property })),
+].map((restriction) => ({
+  ...restriction,
+  message: 'Hermes lacks this, or its result depends on the Hermes version or the phone.',
+}));
 
 export default defineConfig(
   globalIgnores([
@@ -72,11 +95,24 @@ export default defineConfig(
     ignores: testFiles,
     rules: {
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: importZones }],
-      'no-restricted-globals': ['error', { name: '__DEV__', message: 'Pass the difference in from dev/.' }],
+      'no-restricted-globals': ['error', developmentFlag],
+    },
+  },
+  {
+    files: ['{domain,mobile}/**/*.{ts,tsx}'],
+    ignores: testFiles,
+    rules: {
+      'no-restricted-globals': ['error', developmentFlag, ...browserGlobals],
+      'no-restricted-properties': ['error', ...propertiesMissingInHermes],
     },
   },
   { files: ['domain/**'], ignores: testFiles, rules: restrictImports(firebaseImport, platformImport) },
   { files: ['mobile/**/*.{ts,tsx}'], rules: restrictImports(firebaseImport, iconIndexImport) },
+  {
+    files: ['mobile/src/{components,screens}/**/*.{ts,tsx}'],
+    ignores: [...testFiles, 'mobile/src/components/ui/**'],
+    rules: restrictImports(firebaseImport, iconIndexImport, unthemedTextImport),
+  },
   { files: ['mobile/src/services/**'], rules: restrictImports(iconIndexImport) },
   {
     // Playwright fixtures take a callback named `use`, and must destructure their first parameter.
