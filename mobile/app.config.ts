@@ -30,6 +30,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
   icon: './assets/brand/icon.png',
   locales: Object.fromEntries(
     Object.entries(PERMISSION_TEXTS).map(([languageTag, texts]) => [languageTag, { ios: texts }]),
@@ -53,7 +54,13 @@ const config: ExpoConfig = {
     },
     // A backup would copy the sign-in and the buyer's private data to another phone.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     [
