@@ -44,16 +44,16 @@ function PresentedSheet({ isOpen, onClose, title, subtitle, children, footer }: 
   const modalRef = useRef<BottomSheetModal>(null);
   const sheetId = useSheetStackEntry(isOpen);
   const guard = useSheetGuard(isOpen, onClose);
-  const { isGuarded, blockClose, requestClose } = guard;
+  const { isGuarded, requestClose } = guard;
   // The library calls the handlers that it had when an animation began, so they read the current state from here.
-  const closeWhileOpenRef = useRef<(() => void) | null>(null);
+  const handlersWhileOpenRef = useRef<{ close: () => void; requestClose: () => void } | null>(null);
 
   useLayoutEffect(() => {
-    closeWhileOpenRef.current = isOpen ? onClose : null;
+    handlersWhileOpenRef.current = isOpen ? { close: onClose, requestClose } : null;
     return () => {
-      closeWhileOpenRef.current = null;
+      handlersWhileOpenRef.current = null;
     };
-  }, [isOpen, onClose]);
+  }, [isOpen, onClose, requestClose]);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -72,16 +72,17 @@ function PresentedSheet({ isOpen, onClose, title, subtitle, children, footer }: 
     return () => subscription.remove();
   }, [isOpen]);
 
+  // A new function would remount the backdrop.
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
-      <SheetBackdrop {...backdropProps} onPress={isGuarded ? blockClose : undefined} />
+      <SheetBackdrop {...backdropProps} onPress={() => handlersWhileOpenRef.current?.requestClose()} />
     ),
-    [isGuarded, blockClose],
+    [],
   );
 
   function handleSnap(snapIndex: number) {
     if (snapIndex < 0) return;
-    if (closeWhileOpenRef.current) setPhase('open');
+    if (handlersWhileOpenRef.current) setPhase('open');
     // The library ignores a dismissal that arrives before its first layout.
     else modalRef.current?.dismiss();
   }
@@ -89,7 +90,7 @@ function PresentedSheet({ isOpen, onClose, title, subtitle, children, footer }: 
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={() => closeWhileOpenRef.current?.()}
+      onDismiss={() => handlersWhileOpenRef.current?.close()}
       onChange={handleSnap}
       stackBehavior="push"
       topInset={insets.top + spacing.xl}

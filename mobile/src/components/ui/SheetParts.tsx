@@ -3,28 +3,35 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 
 // The library's default parts carry English accessibility labels; the sheet's Close button replaces them.
 
 interface SheetBackdropProps extends BottomSheetBackdropProps {
-  /** When set, a press calls it and leaves the sheet open. */
-  onPress?: () => void;
+  onPress: () => void;
 }
 
+/** A press calls `onPress` and does not move the sheet, which may have a question to ask first. */
 export function SheetBackdrop({ onPress, ...backdropProps }: SheetBackdropProps) {
   return (
     <BottomSheetBackdrop
       {...backdropProps}
-      onPress={onPress}
-      pressBehavior={onPress ? 0 : 'close'}
+      pressBehavior="none"
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessible={null}
       accessibilityRole={null}
       accessibilityLabel={null}
-    />
+    >
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={onPress}
+        style={StyleSheet.absoluteFill}
+      />
+    </BottomSheetBackdrop>
   );
 }
 

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useState } from 'react';
+import { createContext, useState } from 'react';
 
 /** Null outside a sheet. */
 export const SheetGuardContext = createContext<ReturnType<typeof useSheetGuard> | null>(null);
@@ -7,14 +7,12 @@ export const SheetGuardContext = createContext<ReturnType<typeof useSheetGuard> 
 export function useSheetGuard(isOpen: boolean, onClose: () => void) {
   const [isGuarded, setIsGuarded] = useState(false);
   const [isCloseRequested, setIsCloseRequested] = useState(false);
-  const blockClose = useCallback(() => setIsCloseRequested(true), []);
 
   return {
     isGuarded,
     setIsGuarded,
     isCloseBlocked: isOpen && isCloseRequested,
-    blockClose,
-    requestClose: isGuarded ? blockClose : onClose,
+    requestClose: isGuarded ? () => setIsCloseRequested(true) : onClose,
     cancelClose: () => setIsCloseRequested(false),
     confirmClose: onClose,
   };
