@@ -12,13 +12,21 @@ import {
 import { describe, expect, it } from 'vitest';
 import { checkIsAllowed, setUpRulesTests, type ClientName } from './setUpRulesTests';
 
-const CLIENT_NAMES: ClientName[] = ['signedOut', 'owner', 'otherBuyer', 'staff', 'revokedStaff'];
+const CLIENT_NAMES: ClientName[] = [
+  'signedOut',
+  'owner',
+  'otherBuyer',
+  'staff',
+  'revokedStaff',
+  'deletedUser',
+];
 
 const NOBODY: ClientName[] = [];
 const OWNER: ClientName[] = ['owner'];
 const STAFF: ClientName[] = ['staff'];
 const OWNER_AND_STAFF: ClientName[] = ['owner', 'staff'];
-const SIGNED_IN: ClientName[] = ['owner', 'otherBuyer', 'staff', 'revokedStaff'];
+/** Anyone can sign up, so a deleted user's unexpired token reads no more here than a new user's. */
+const SIGNED_IN: ClientName[] = ['owner', 'otherBuyer', 'staff', 'revokedStaff', 'deletedUser'];
 
 interface AccessRow {
   path: string;
@@ -58,6 +66,7 @@ const ACCESS_TABLE: AccessRow[] = [
   { path: 'businessProfiles/owner/contractPrices/visible', readers: OWNER_AND_STAFF },
   { path: 'products/visible', data: buildProduct({ isVisible: true }), readers: SIGNED_IN },
   { path: 'products/visible/priceHistory/2027-01-11', readers: SIGNED_IN },
+  { path: 'products/visible/editReceipts/request', readers: NOBODY },
   { path: 'products/hidden', data: buildProduct({ isVisible: false }), readers: STAFF },
   { path: 'products/hidden/priceHistory/2027-01-11', readers: STAFF },
   { path: 'categories/leafy', data: buildCategory(), readers: SIGNED_IN },
