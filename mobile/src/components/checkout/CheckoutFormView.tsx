@@ -6,8 +6,9 @@ import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useServices } from '../../services/ServicesContext';
 import { DeliveryAddressSheet } from '../catalog/DeliveryAddressSheet';
-import { Button, Column, Row, Screen, Text } from '../ui';
+import { Button, Column, Screen } from '../ui';
 import { AddressPanel } from './AddressPanel';
+import { CheckoutSummary } from './CheckoutSummary';
 import { buildOrderDraft, calculateAcceptedTotals, findRemainingProblem } from './checkoutValues';
 import { DeliveryPanel } from './DeliveryPanel';
 import { PaymentMethodPanel } from './PaymentMethodPanel';
@@ -26,10 +27,7 @@ export function CheckoutFormView({ lastOrder, placement }: Props) {
   const [isAddressSheetOpen, setIsAddressSheetOpen] = useState(false);
 
   const { lines, address, acceptedDeliveryFeeSen } = form.values;
-  const { subtotalSen, deliveryFeeSen, totalSen } = calculateAcceptedTotals(
-    lines,
-    acceptedDeliveryFeeSen ?? 0,
-  );
+  const { totalSen } = calculateAcceptedTotals(lines, acceptedDeliveryFeeSen ?? 0);
   const problem =
     form.problem ?? (placement.rejection && findRemainingProblem(placement.rejection, form.values));
   const draft = form.problem ? null : buildOrderDraft(form.values);
@@ -46,16 +44,7 @@ export function CheckoutFormView({ lastOrder, placement }: Props) {
       footer={
         <>
           {problem && <ProblemBanner problem={problem} form={form} onChangeAddress={changeAddress} />}
-          <Row isWrapping justify="space-between">
-            <Text variant="caption" color="textSecondary">
-              {`${t('common.itemCount', { count: lines.length })} · ${formatMoney(subtotalSen)}`}
-            </Text>
-            {acceptedDeliveryFeeSen !== null && (
-              <Text variant="caption" color="textSecondary">
-                {`${t('common.deliveryFee')} · ${deliveryFeeSen === 0 ? t('common.free') : formatMoney(deliveryFeeSen)}`}
-              </Text>
-            )}
-          </Row>
+          <CheckoutSummary values={form.values} />
           <Button
             label={t('checkout.placeOrder')}
             amount={formatMoney(totalSen)}

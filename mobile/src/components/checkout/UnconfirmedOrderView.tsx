@@ -4,7 +4,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import MapPin from 'lucide-react-native/icons/map-pin';
 
 import { useTranslation } from '../../i18n';
-import { useAppNavigation } from '../../navigation/hooks';
+import { useAppNavigation, useOpenTab } from '../../navigation/hooks';
 import { selectIsOffline, useAppSelector } from '../../store';
 import { OfflineBanner } from '../app/OfflineBanner';
 import { formatAddress, formatSlot } from '../orders/orderTexts';
@@ -20,6 +20,7 @@ export function UnconfirmedOrderView({ request, isSubmitting, onRetry }: Props) 
   const translation = useTranslation();
   const { t, formatMoney } = translation;
   const navigation = useAppNavigation();
+  const openTab = useOpenTab();
   const isOffline = useAppSelector(selectIsOffline);
   const { totalSen } = calculateAcceptedTotals(request.lines, request.acceptedDeliveryFeeSen);
 
@@ -48,6 +49,12 @@ export function UnconfirmedOrderView({ request, isSubmitting, onRetry }: Props) 
             {t('checkout.pending.message')}
           </Text>
         </Column>
+        <Button
+          variant="tonal"
+          size="small"
+          label={t('checkout.problem.viewOrders')}
+          onPress={() => openTab('Orders')}
+        />
       </Panel>
       <Panel>
         <ListRow icon={MapPin} title={request.address.label} subtitle={formatAddress(request.address)} />

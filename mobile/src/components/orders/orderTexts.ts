@@ -21,6 +21,8 @@ export function describePaymentState(
   { t }: Translation,
 ): string {
   const method = t(`common.paymentMethod.${paymentMethod}`);
+  if (paymentStatus === 'pending' || paymentStatus === 'failed')
+    return t(`common.paymentStatus.${paymentStatus}`);
   if (paymentStatus === 'unpaid' && status !== 'cancelled') return method;
   return `${t(`common.paymentStatus.${paymentStatus}`)} · ${method}`;
 }

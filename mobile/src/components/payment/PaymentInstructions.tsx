@@ -59,7 +59,10 @@ export function PaymentInstructions({ order, channels }: Props) {
         </Column>
         {duitNowQrPayload !== null && <DuitNowQr payload={duitNowQrPayload} />}
         {paymentPageUrl !== null && (
-          <Banner tone="success" icon={Wallet} message={t('checkout.pay.pageHint')} />
+          <>
+            <Banner tone="success" icon={Wallet} message={t('checkout.pay.pageHint')} />
+            <CopyRow label={t('checkout.pay.reference')} value={order.reference} />
+          </>
         )}
         {!isPaidByHand && paymentPageUrl === null && (
           <Banner tone="warning" message={t('checkout.pay.noDetails')} />

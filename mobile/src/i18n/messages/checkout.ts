@@ -175,7 +175,7 @@ export const checkout = defineMessages({
     },
   },
   ms: {
-    title: 'Buat pesanan',
+    title: 'Semak & bayar',
     placeOrder: 'Hantar pesanan',
     address: {
       add: 'Tambah alamat penghantaran',
