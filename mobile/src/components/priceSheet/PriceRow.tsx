@@ -22,7 +22,7 @@ interface PriceRowProps {
 
 export const PriceRow = memo(function PriceRow({ productId, activeField, onEditCell }: PriceRowProps) {
   const { t, localizeText, formatUnit, formatNumber } = useTranslation();
-  const { isStacked, hasThumbnails } = useSheetLayout();
+  const { isNarrow, isStacked, hasThumbnails } = useSheetLayout();
   const product = useAppSelector((state) => selectProductById(state, productId));
   const row = useAppSelector((state) => selectDraftRow(state, productId));
   const rowNotice = useRowNotice(useAppSelector((state) => selectRowReview(state, productId)));
@@ -30,8 +30,9 @@ export const PriceRow = memo(function PriceRow({ productId, activeField, onEditC
 
   // A half-typed number would raise a false warning, so the notice waits until its cells are left.
   const notice = activeField && rowNotice?.fields.includes(activeField) ? null : rowNotice;
-  const heldText =
-    product.reservedQty > 0 ? ` · ${t('priceSheet.held', { qty: formatNumber(product.reservedQty) })}` : '';
+  const captionParts = [formatUnit(product.unit)];
+  if (product.reservedQty > 0)
+    captionParts.push(t('staffCatalog.list.held', { qty: formatNumber(product.reservedQty) }));
   const Line = isStacked ? Column : Row;
 
   return (
@@ -44,7 +45,7 @@ export const PriceRow = memo(function PriceRow({ productId, activeField, onEditC
               {localizeText(product.names)}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {formatUnit(product.unit) + heldText}
+              {captionParts.join(isNarrow ? ', ' : ' · ')}
             </Text>
           </Column>
         </Row>

@@ -13,8 +13,8 @@ import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { selectChangedCount } from '../../store/priceSheet/draftSelectors';
 import { discardDraft } from '../../store/priceSheet/draftThunks';
-import { Button, ConfirmSheet, IconButton, ListRow, Sheet } from '../ui';
-import { useSheetLayout } from './useSheetLayout';
+import { HeaderButton } from '../app/HeaderButton';
+import { ConfirmSheet, IconButton, ListRow, Sheet } from '../ui';
 
 /** The header's Import button, and the menu with export, history and discarding the draft. */
 export function PriceSheetActions() {
@@ -25,13 +25,6 @@ export function PriceSheetActions() {
   const hasDraft = useAppSelector(selectChangedCount) > 0;
   const [openSheet, setOpenSheet] = useState<'menu' | 'discard' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-
-  const { isNarrow } = useSheetLayout();
-  const importProps = {
-    icon: FileUp,
-    label: t('priceImport.action'),
-    onPress: () => navigation.navigate('PriceImport'),
-  };
 
   const exportMutation = useMutation(async () => {
     const result = await callFunction('exportPriceSheet', { locale });
@@ -45,11 +38,11 @@ export function PriceSheetActions() {
 
   return (
     <>
-      {isNarrow ? (
-        <IconButton {...importProps} />
-      ) : (
-        <Button variant="secondary" size="small" {...importProps} />
-      )}
+      <HeaderButton
+        icon={FileUp}
+        label={t('priceImport.action')}
+        onPress={() => navigation.navigate('PriceImport')}
+      />
       <IconButton icon={Ellipsis} label={t('priceSheet.moreActions')} onPress={() => setOpenSheet('menu')} />
       <Sheet title={t('priceSheet.moreActions')} isOpen={openSheet === 'menu'} onClose={closeSheet}>
         <ListRow

@@ -49,7 +49,7 @@ export function PriceSheetFilters({ filters, onChange, isHidden }: PriceSheetFil
           isFlexible
           value={filters.query}
           onChangeText={(query) => onChange({ ...filters, query })}
-          placeholder={t('priceSheet.searchPlaceholder')}
+          placeholder={t('staffCatalog.list.search')}
         />
         <IconButton
           variant="field"
@@ -76,7 +76,7 @@ export function PriceSheetFilters({ filters, onChange, isHidden }: PriceSheetFil
           {...getViewProps({ kind: 'changed' })}
         />
         <Chip
-          label={t('priceSheet.filters.lowStock')}
+          label={t('staffCatalog.filters.low')}
           count={lowStockCount}
           {...getViewProps({ kind: 'lowStock' })}
         />

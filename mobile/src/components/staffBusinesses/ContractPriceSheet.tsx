@@ -1,30 +1,20 @@
-import {
-  findContractPriceIssue,
-  formatSenAsDecimal,
-  parseTypedSen,
-  priceSenSchema,
-  type Product,
-} from '@petik/domain';
+import { findContractPriceIssue, formatSenAsDecimal, priceSenSchema, type Product } from '@petik/domain';
 import { z } from 'zod';
 
 import { useMutation } from '../../hooks/useMutation';
 import { useTranslation } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
 import { selectProductById, useAppSelector } from '../../store';
-import { Button, Column, FormTextField, Sheet, SheetDiscardGuard, showToast, useForm } from '../ui';
+import { FormPriceField } from '../staffCatalog/NumberFields';
+import { typedSenSchema } from '../staffCatalog/typedFieldSchemas';
+import { Button, Column, Sheet, SheetDiscardGuard, showToast, useForm } from '../ui';
 
 function createPriceFormSchema(product: Product) {
   return z.object({
-    price: z
-      .string()
-      .trim()
-      .min(1, 'required')
-      .transform(parseTypedSen)
-      .pipe(priceSenSchema)
-      .superRefine((priceSen, context) => {
-        const issue = findContractPriceIssue(product, priceSen);
-        if (issue) context.addIssue({ code: 'custom', message: issue });
-      }),
+    price: typedSenSchema.pipe(priceSenSchema).superRefine((priceSen, context) => {
+      const issue = findContractPriceIssue(product, priceSen);
+      if (issue) context.addIssue({ code: 'custom', message: issue });
+    }),
   });
 }
 
@@ -82,15 +72,12 @@ function ContractPriceForm({ userId, product, savedPriceSen, onClose }: Contract
 
   return (
     <Column gap="lg">
-      <FormTextField
+      <FormPriceField
         form={form}
         name="price"
         label={t('staffBusinesses.contract.price')}
-        prefix="RM"
         suffix={`/ ${formatUnit(product.unit)}`}
         hint={discountHint}
-        keyboardType="decimal-pad"
-        selectTextOnFocus
         onSubmitEditing={form.submitForm}
       />
       <SheetDiscardGuard hasUnsavedEdits={form.dirty} />

@@ -6,7 +6,8 @@ import { useTranslation } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { ProductThumbnail } from '../catalog/ProductThumbnail';
 import { Banner, Column, Icon, Panel, Row, SectionHeading, SegmentedControl, Text } from '../ui';
-import { priceTermsFormSchema, type ProductFormValues } from './productFormValues';
+import { priceTermsFormSchema } from './productFormSchema';
+import type { ProductFormValues } from './productFormValues';
 
 const BUYER_KINDS = ['business', 'consumer'] as const;
 

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useServices } from '../../services/ServicesContext';
+import { selectCategories, useAppSelector } from '../../store';
 import { OfflineBanner } from '../app/OfflineBanner';
 import { Button, Screen, showToast, useDiscardGuard, useForm } from '../ui';
 import { BuyerPreviewPanel } from './BuyerPreviewPanel';
@@ -13,7 +14,8 @@ import { ArchivedProductBanner, ArchiveProductPanel } from './ProductArchiveCont
 import { ProductBasicsPanel } from './ProductBasicsPanel';
 import { ProductConflictRows } from './ProductConflictRows';
 import { ProductDescriptionPanel } from './ProductDescriptionPanel';
-import { createProductFormValues, PRICE_TERMS_PROBLEMS, productFormSchema } from './productFormValues';
+import { PRICE_TERMS_PROBLEMS, productFormSchema } from './productFormSchema';
+import { createProductFormValues } from './productFormValues';
 import { ProductPhotosPanel } from './ProductPhotosPanel';
 import { ProductStockPanel } from './ProductStockPanel';
 import { ProductWholesalePanel } from './ProductWholesalePanel';
@@ -27,16 +29,25 @@ interface ProductEditorProps {
   suppliers: Supplier[];
 }
 
+function getOnlyId(options: { id: string }[]): string | undefined {
+  return options.length === 1 ? options[0]?.id : undefined;
+}
+
 export function ProductEditor({ title, liveProduct, suppliers }: ProductEditorProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { createId } = useServices();
+  const categories = useAppSelector(selectCategories);
+  const [newProductDefaults] = useState({
+    categoryId: getOnlyId(categories),
+    supplierId: getOnlyId(suppliers),
+  });
   const [productId] = useState(() => liveProduct?.id ?? createId());
   // Edits are relative to the product as it was opened, so that a live change is never overwritten unseen.
   const [baseProduct, setBaseProduct] = useState(liveProduct ?? null);
 
   const form = useForm({
-    initialValues: createProductFormValues(baseProduct ?? {}),
+    initialValues: createProductFormValues(baseProduct ?? newProductDefaults),
     schema: productFormSchema,
     messageByErrorCode: {
       nameRequired: t('staffCatalog.form.nameRequired'),

@@ -12,8 +12,14 @@ export interface BulkMoveReport {
   outcomes: OrderOutcome[];
 }
 
+interface BulkMoveResultsProps {
+  report: BulkMoveReport;
+  onOpenRefused: (outcome: OrderOutcome) => void;
+  onDone: () => void;
+}
+
 /** Lists the orders that did not move first. Done stays above the list, which can hold 100 rows. */
-export function BulkMoveResults({ report, onDone }: { report: BulkMoveReport; onDone: () => void }) {
+export function BulkMoveResults({ report, onOpenRefused, onDone }: BulkMoveResultsProps) {
   const { t } = useTranslation();
   const movedOutcomes = report.outcomes.filter(({ result }) => result.kind === 'ok');
   const refusedOutcomes = report.outcomes.filter(({ result }) => result.kind !== 'ok');
@@ -35,6 +41,7 @@ export function BulkMoveResults({ report, onDone }: { report: BulkMoveReport; on
             subtitle={
               result.kind === 'ok' ? t(`common.orderStatus.${report.toStatus}`) : describeRefusal(result, t)
             }
+            onPress={result.kind === 'ok' ? undefined : () => onOpenRefused({ order, result })}
           />
         ))}
       </Column>

@@ -3,11 +3,12 @@ import { useState } from 'react';
 
 import { useMutation } from '../../hooks/useMutation';
 import { useTranslation } from '../../i18n';
+import { useAppNavigation } from '../../navigation/hooks';
 import { useServices } from '../../services/ServicesContext';
 import { Banner, Button, Checkbox, Column, OptionRow, Sheet } from '../ui';
 import { type BulkMoveReport, BulkMoveResults } from './BulkMoveResults';
 import { describeRefusal, getMoveLabel } from './orderTexts';
-import { type BulkMovePlan, planBulkMoves } from './planBulkMoves';
+import { type BulkMovePlan, type OrderOutcome, planBulkMoves } from './planBulkMoves';
 
 export interface BulkMoveTask {
   /** The orders and their supply as staff saw them when they opened the sheet. */
@@ -21,7 +22,12 @@ interface BulkMoveSheetProps {
   onMoved?: () => void;
 }
 
-function BulkMoveForm({ task, onClose, onMoved }: BulkMoveSheetProps & { task: BulkMoveTask }) {
+interface BulkMoveFormProps extends BulkMoveSheetProps {
+  task: BulkMoveTask;
+  onOpenRefused: (outcome: OrderOutcome) => void;
+}
+
+function BulkMoveForm({ task, onClose, onMoved, onOpenRefused }: BulkMoveFormProps) {
   const { t, formatMoney } = useTranslation();
   const { callFunction } = useServices();
   const [chosenStatus, setChosenStatus] = useState<OrderStatus | null>(null);
@@ -47,7 +53,7 @@ function BulkMoveForm({ task, onClose, onMoved }: BulkMoveSheetProps & { task: B
       onMoved?.();
     },
   );
-  if (report) return <BulkMoveResults report={report} onDone={onClose} />;
+  if (report) return <BulkMoveResults report={report} onOpenRefused={onOpenRefused} onDone={onClose} />;
 
   const plans = planBulkMoves(task.orders, task.supplyProblems);
   const plan = plans.find(
@@ -105,10 +111,20 @@ function BulkMoveForm({ task, onClose, onMoved }: BulkMoveSheetProps & { task: B
 /** Moves one or many orders to any later status, then shows the result for each. */
 export function BulkMoveSheet({ task, onClose, onMoved }: BulkMoveSheetProps) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  function openRefusedOrder({ order, result }: OrderOutcome) {
+    onClose();
+    navigation.navigate(result.kind === 'short' ? 'StaffPackOrder' : 'StaffOrderDetail', {
+      orderId: order.id,
+    });
+  }
 
   return (
     <Sheet isOpen={task !== null} onClose={onClose} title={t('staffOrders.bulk.title')}>
-      {task && <BulkMoveForm task={task} onClose={onClose} onMoved={onMoved} />}
+      {task && (
+        <BulkMoveForm task={task} onClose={onClose} onMoved={onMoved} onOpenRefused={openRefusedOrder} />
+      )}
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { formatSenAsDecimal, paymentAmountSenSchema, transactionIdSchema } from 
 import { z } from 'zod';
 
 import { useTranslation } from '../../i18n';
+import { FormPriceField } from '../staffCatalog/NumberFields';
 import { typedSenSchema } from '../staffCatalog/typedFieldSchemas';
 import { type Form, FormTextField, SheetDiscardGuard } from '../ui';
 
@@ -25,14 +26,7 @@ export function MoneyFields({ form, amountLabel }: { form: Form<MoneyValues>; am
 
   return (
     <>
-      <FormTextField
-        form={form}
-        name="amountSen"
-        label={amountLabel}
-        prefix="RM"
-        keyboardType="decimal-pad"
-        selectTextOnFocus
-      />
+      <FormPriceField form={form} name="amountSen" label={amountLabel} />
       <FormTextField
         form={form}
         name="transactionId"

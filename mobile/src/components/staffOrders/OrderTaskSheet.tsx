@@ -9,7 +9,7 @@ import { PaymentForm } from './PaymentForm';
 import { RefundForm } from './RefundForm';
 
 const TASKS = {
-  recordPayment: { Form: PaymentForm, titleKey: 'staffOrders.payment.confirm' },
+  recordPayment: { Form: PaymentForm, titleKey: 'staffOrders.payment.record' },
   recordRefund: { Form: RefundForm, titleKey: 'staffOrders.refund.record' },
   collectCash: { Form: CashForm, titleKey: 'staffOrders.cash.title' },
   cancel: { Form: CancelForm, titleKey: 'staffOrders.cancel.action' },

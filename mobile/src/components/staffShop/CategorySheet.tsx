@@ -1,15 +1,16 @@
-import { type Category, categoryFieldsSchema, MAX_CATEGORY_COUNT } from '@petik/domain';
+import { type Category, categoryFieldsSchema } from '@petik/domain';
 import { useState } from 'react';
 
-import { useMutation } from '../../hooks/useMutation';
 import { useTranslation } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
 import { ProductThumbnail } from '../catalog/ProductThumbnail';
 import { NameFields } from '../staffCatalog/NameFields';
 import { PhotoUploadStatus } from '../staffCatalog/PhotoUploadStatus';
-import { fillLocalizedText, namesFormSchema } from '../staffCatalog/productFormValues';
+import { namesFormSchema } from '../staffCatalog/productFormSchema';
+import { fillLocalizedText } from '../staffCatalog/productFormValues';
 import { usePhotoUpload } from '../staffCatalog/usePhotoUpload';
-import { Button, Row, Sheet, SheetDiscardGuard, showToast, useForm } from '../ui';
+import { Button, Row, Sheet, SheetDiscardGuard, useForm } from '../ui';
+import { useSaveCategory } from './useCategoryMutations';
 
 const categoryFormSchema = categoryFieldsSchema.extend({ names: namesFormSchema });
 
@@ -19,20 +20,6 @@ interface CategoryFormProps {
   /** Undefined when the category cannot be deleted. */
   onDelete?: () => void;
   onClose: () => void;
-}
-
-export function useSaveCategory(onSaved?: () => void) {
-  const { t } = useTranslation();
-  const { callFunction } = useServices();
-
-  return useMutation(
-    ({ id, names, imageUrl }: Omit<Category, 'sortOrder'>) =>
-      callFunction('saveCategory', { categoryId: id, fields: { names, imageUrl } }),
-    (result) => {
-      if (result.kind === 'ok') return onSaved?.();
-      showToast({ tone: 'error', message: t('staffShop.categories.tooMany', { limit: MAX_CATEGORY_COUNT }) });
-    },
-  );
 }
 
 function CategoryForm({ category, onDelete, onClose }: CategoryFormProps) {

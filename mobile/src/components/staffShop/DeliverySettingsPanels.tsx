@@ -1,73 +1,20 @@
 import { getMalaysiaDate, MAX_CLOSED_DATE_COUNT, MAX_DELIVERY_WINDOW_COUNT } from '@petik/domain';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Clock from 'lucide-react-native/icons/clock';
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 
 import { useServerNow } from '../../hooks/useServerNow';
 import { useTranslation } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../theme';
-import {
-  Banner,
-  Button,
-  IconButton,
-  type IconComponent,
-  ListRow,
-  Panel,
-  Row,
-  SectionHeading,
-  Sheet,
-  Text,
-} from '../ui';
+import { Banner, Button, Panel, SectionHeading, Sheet, Text } from '../ui';
+import { EntryList } from './EntryList';
 import type { SettingsForm } from './settingsFormValues';
-import { suggestNextWindow, TimeRangeSteppers } from './TimeRangeSteppers';
+import { suggestNextWindow } from './timeRanges';
+import { TimeRangeSteppers } from './TimeRangeSteppers';
 
 function addEntry(entries: string[], entry: string): string[] {
   return [...new Set([...entries, entry])].sort();
-}
-
-interface EntryListProps {
-  entries: string[];
-  icon: IconComponent;
-  formatEntry: (entry: string) => string;
-  maxCount: number;
-  addLabel: string;
-  onAdd: () => void;
-  onChange: (entries: string[]) => void;
-}
-
-function EntryList({ entries, icon, formatEntry, maxCount, addLabel, onAdd, onChange }: EntryListProps) {
-  const { t } = useTranslation();
-
-  return (
-    <>
-      {entries.map((entry) => (
-        <ListRow
-          key={entry}
-          icon={icon}
-          title={formatEntry(entry)}
-          trailing={
-            <IconButton
-              icon={X}
-              variant="plain"
-              color="textSecondary"
-              label={t('staffShop.settings.removeEntry', { entry: formatEntry(entry) })}
-              onPress={() => onChange(entries.filter((otherEntry) => otherEntry !== entry))}
-            />
-          }
-        />
-      ))}
-      {entries.length < maxCount ? (
-        <Row>
-          <Button label={addLabel} icon={Plus} variant="secondary" size="small" onPress={onAdd} />
-        </Row>
-      ) : (
-        <Text color="textSecondary">{t('common.limit.tooMany', { limit: maxCount })}</Text>
-      )}
-    </>
-  );
 }
 
 function DeliveryWindowsPanel({ form }: { form: SettingsForm }) {
@@ -97,7 +44,7 @@ function DeliveryWindowsPanel({ form }: { form: SettingsForm }) {
       >
         {newWindow !== null && (
           <>
-            <TimeRangeSteppers timeRange={newWindow} onChange={setNewWindow} />
+            <TimeRangeSteppers timeRange={newWindow} keepsDuration onChange={setNewWindow} />
             <Button
               label={t('common.actions.add')}
               onPress={() => {

@@ -51,7 +51,7 @@ export function SupplierCard({ supplier, onEdit }: { supplier: Supplier; onEdit:
             variant={action === 'approve' ? 'primary' : 'secondary'}
             size="small"
             isLoading={isSubmitting}
-            onPress={() => setIsConfirming(true)}
+            onPress={() => (productCount > 0 ? setIsConfirming(true) : void submit())}
           />
         </Row>
       </Row>
@@ -59,11 +59,7 @@ export function SupplierCard({ supplier, onEdit }: { supplier: Supplier; onEdit:
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title={t(`staffShop.suppliers.${action}Title`, { name })}
-        message={
-          productCount > 0
-            ? t(`staffShop.suppliers.${action}Message`, { count: productCount })
-            : t('staffShop.suppliers.noProductsMessage')
-        }
+        message={t(`staffShop.suppliers.${action}Message`, { count: productCount })}
         confirmLabel={t(`staffShop.suppliers.${action}`)}
         isDestructive={action === 'suspend'}
         onConfirm={() => {

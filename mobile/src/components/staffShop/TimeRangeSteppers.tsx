@@ -4,30 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '../../i18n';
 import { Row, SelectSheet, Stepper, Text } from '../ui';
-
-/** Every half hour from `00:00` to `24:00`. */
-const TIMES = Array.from({ length: 49 }, (_, index) => {
-  return `${String(Math.floor(index / 2)).padStart(2, '0')}:${index % 2 === 0 ? '00' : '30'}`;
-});
-const WHOLE_HOURS = TIMES.slice(1).filter((time) => time.endsWith(':00'));
-const LAST_INDEX = TIMES.length - 1;
-const DEFAULT_WINDOW_STEP_COUNT = 6;
-
-const findTimeIndex = (time: string) => TIMES.findIndex((candidate) => candidate >= time);
-
-/** Keeps the range inside one day and at least half an hour long. */
-function createTimeRange(startIndex: number, endIndex: number): string {
-  const validStartIndex = Math.max(0, Math.min(startIndex, LAST_INDEX - 1));
-  const validEndIndex = Math.max(validStartIndex + 1, Math.min(endIndex, LAST_INDEX));
-  return `${TIMES[validStartIndex]}-${TIMES[validEndIndex]}`;
-}
-
-/** Suggests three hours from the end of the last window. */
-export function suggestNextWindow(deliveryWindows: string[]): string {
-  const lastWindow = deliveryWindows.at(-1);
-  const startIndex = findTimeIndex(lastWindow ? splitTimeRange(lastWindow).endTime : '07:00');
-  return createTimeRange(startIndex, startIndex + DEFAULT_WINDOW_STEP_COUNT);
-}
+import { createTimeRange, findTimeIndex, WHOLE_HOURS } from './timeRanges';
 
 interface TimeStepperProps {
   label: string;
@@ -63,30 +40,33 @@ function TimeStepper({ label, time, onChange }: TimeStepperProps) {
   );
 }
 
-/** Moving one bound past the other moves both. */
-export function TimeRangeSteppers({
-  timeRange,
-  onChange,
-}: {
+interface TimeRangeSteppersProps {
   timeRange: string;
+  /** Moves the end together with the start. */
+  keepsDuration?: boolean;
   onChange: (timeRange: string) => void;
-}) {
+}
+
+/** Moving one bound past the other moves both. */
+export function TimeRangeSteppers({ timeRange, keepsDuration, onChange }: TimeRangeSteppersProps) {
   const { t } = useTranslation();
   const { startTime, endTime } = splitTimeRange(timeRange);
+  const startIndex = findTimeIndex(startTime);
+  const endIndex = findTimeIndex(endTime);
 
   return (
     <>
       <TimeStepper
         label={t('staffShop.settings.startTime')}
         time={startTime}
-        onChange={(startIndex) => onChange(createTimeRange(startIndex, findTimeIndex(endTime)))}
+        onChange={(index) =>
+          onChange(createTimeRange(index, keepsDuration ? index + endIndex - startIndex : endIndex))
+        }
       />
       <TimeStepper
         label={t('staffShop.settings.endTime')}
         time={endTime}
-        onChange={(endIndex) =>
-          onChange(createTimeRange(Math.min(findTimeIndex(startTime), endIndex - 1), endIndex))
-        }
+        onChange={(index) => onChange(createTimeRange(Math.min(startIndex, index - 1), index))}
       />
     </>
   );

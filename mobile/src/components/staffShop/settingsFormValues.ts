@@ -1,4 +1,9 @@
-import { createFieldEdit, type ShopSettings, shopSettingsFieldsSchema } from '@petik/domain';
+import {
+  createFieldEdit,
+  formatPhoneNumber,
+  type ShopSettings,
+  shopSettingsFieldsSchema,
+} from '@petik/domain';
 import { z } from 'zod';
 
 import type { Form } from '../ui';
@@ -12,6 +17,7 @@ export type SettingsForm = Form<SettingsFormValues>;
 export function createSettingsFormValues(settings: ShopSettings): SettingsFormValues {
   return {
     ...settings,
+    phone: settings.phone && formatPhoneNumber(settings.phone),
     bankAccount: settings.bankAccount ?? { bankName: '', accountName: '', accountNumber: '' },
     duitNowQrPayload: settings.duitNowQrPayload ?? '',
     paymentPageUrl: settings.paymentPageUrl ?? '',
@@ -29,8 +35,9 @@ function convertToSettings(values: SettingsFormValues): ShopSettings {
 
 /** Validates and outputs only the fields that differ from `baseSettings`. */
 export function createSettingsFormSchema(baseSettings: ShopSettings) {
+  const initialSettings = convertToSettings(createSettingsFormValues(baseSettings));
   return z
     .custom<SettingsFormValues>()
-    .transform((values) => createFieldEdit(baseSettings, convertToSettings(values)).values)
+    .transform((values) => createFieldEdit(initialSettings, convertToSettings(values)).values)
     .pipe(shopSettingsFieldsSchema.partial());
 }

@@ -19,6 +19,8 @@ export function useSetupProgress() {
   return {
     loadState: useCatalogLoadState(suppliers, serviceAreas),
     isDoneByStep,
+    hasSuppliers: Boolean(suppliers.data?.length),
+    hasServiceAreas: Boolean(serviceAreas.data?.length),
     nextStep: SETUP_STEPS.find((step) => !isDoneByStep[step]) ?? null,
     stepCounts: { done: SETUP_STEPS.filter((step) => isDoneByStep[step]).length, total: SETUP_STEPS.length },
   };

@@ -6,39 +6,16 @@ import { useState } from 'react';
 import { OfflineBanner } from '../../components/app/OfflineBanner';
 import { moveItem } from '../../components/staffCatalog/moveItem';
 import { CategoryRow } from '../../components/staffShop/CategoryRow';
-import { CategorySheet, useSaveCategory } from '../../components/staffShop/CategorySheet';
+import { CategorySheet } from '../../components/staffShop/CategorySheet';
 import { LoadPlaceholder } from '../../components/staffShop/LoadPlaceholder';
+import { useDeleteCategory } from '../../components/staffShop/useCategoryMutations';
 import { useCatalogLoadState } from '../../components/staffShop/useShopData';
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  Panel,
-  Row,
-  Screen,
-  showToast,
-  useDiscardGuard,
-} from '../../components/ui';
+import { Button, EmptyState, IconButton, Panel, Row, Screen, useDiscardGuard } from '../../components/ui';
 import { useMutation } from '../../hooks/useMutation';
 import { useTranslation } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
 import { selectCategories, selectProducts, useAppSelector } from '../../store';
-
-function useDeleteCategory() {
-  const { t } = useTranslation();
-  const { callFunction } = useServices();
-  const restoration = useSaveCategory();
-
-  return useMutation(
-    (category: Category) => callFunction('deleteCategory', { categoryId: category.id }),
-    (result, category) => {
-      if (result.kind !== 'ok') return showToast({ tone: 'error', message: t('staffShop.categories.inUse') });
-      const action = { label: t('common.actions.undo'), onPress: () => void restoration.submit(category) };
-      showToast({ message: t('staffShop.categories.deleted'), action });
-    },
-  );
-}
 
 export function StaffCategoriesScreen({ navigation }: ScreenProps<'StaffCategories'>) {
   const { t } = useTranslation();

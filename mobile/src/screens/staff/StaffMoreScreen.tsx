@@ -56,6 +56,7 @@ function ShopPanel() {
   const paymentMethods = [
     settings.bankAccount && t('common.paymentMethod.bank_transfer'),
     (settings.paymentPageUrl ?? settings.duitNowQrPayload) && t('common.paymentMethod.ewallet'),
+    serviceAreas.some(({ active, codAllowed }) => active && codAllowed) && t('staffShop.areas.cash'),
   ].filter(Boolean);
 
   const getSubtitle = (text: string) => (loadState.status === 'ready' ? text : undefined);

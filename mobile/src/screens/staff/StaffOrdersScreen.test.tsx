@@ -142,9 +142,38 @@ describe('the order queue', () => {
     expect(screen.getByText('Confirm its payment first')).toBeOnTheScreen();
     expect(screen.getByText(/^Short of stock/)).toBeOnTheScreen();
   });
+
+  it('opens the packed quantities from the result of a short order', async () => {
+    const orders = [
+      buildTodayOrder('PKREADY2', { createdAt: 1 }),
+      buildTodayOrder('PKSHORT2', { createdAt: 2 }),
+    ];
+    const { user, navigationActions } = await renderLoadedScreen(StaffOrdersScreen, {
+      ...createStaffOrderState(orders, 15),
+      functions: { advanceOrders: () => ({ kind: 'ok', results: [{ orderId: 'PKREADY2', kind: 'ok' }] }) },
+    });
+    await user.press(screen.getByRole('button', { name: /^Select all for Today/ }));
+    await user.press(screen.getByRole('button', { name: 'Update 2 orders' }));
+    await user.press(await screen.findByRole('radio', { name: /^Packed/ }));
+    await user.press(screen.getByRole('button', { name: /^Mark packed/ }));
+
+    await user.press(await screen.findByRole('button', { name: /Short of stock/ }));
+
+    expect(navigationActions).toMatchObject([
+      { payload: { name: 'StaffPackOrder', params: { orderId: 'PKSHORT2' } } },
+    ]);
+  });
 });
 
 describe('the payment queue', () => {
+  it('asks for permission to notify when it is first opened', async () => {
+    const { user, services } = await renderLoadedScreen(StaffOrdersScreen, createStaffOrderState([]));
+
+    await user.press(screen.getByRole('radio', { name: 'Check payment' }));
+
+    expect(services.push.register).toHaveBeenCalledTimes(1);
+  });
+
   it('confirms a payment against the figures that staff saw, even if the order changes meanwhile', async () => {
     const { user, services } = await renderLoadedScreen(StaffOrdersScreen, {
       ...createStaffOrderState([reportedOrder]),

@@ -1,12 +1,14 @@
 import { addDays, getPaymentAction, type Order } from '@petik/domain';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 
+import { HeaderButton } from '../../components/app/HeaderButton';
 import { OfflineBanner } from '../../components/app/OfflineBanner';
 import { BulkMoveSheet, type BulkMoveTask } from '../../components/staffOrders/BulkMoveSheet';
 import { type OrderTask, OrderTaskSheet } from '../../components/staffOrders/OrderTaskSheet';
 import { QueueEmptyState } from '../../components/staffOrders/QueueEmptyState';
 import { QueueFilters, type QueueView } from '../../components/staffOrders/QueueFilters';
-import { QueueHeaderActions } from '../../components/staffOrders/QueueHeaderActions';
 import { QueueList } from '../../components/staffOrders/QueueList';
 import { QueueSkeleton } from '../../components/staffOrders/QueueSkeleton';
 import {
@@ -17,15 +19,20 @@ import {
 } from '../../components/staffOrders/queueView';
 import { combineStatuses, useActiveOrders } from '../../components/staffOrders/useActiveOrders';
 import { useOrderSelection } from '../../components/staffOrders/useOrderSelection';
-import { Button, ErrorState, Row, Screen } from '../../components/ui';
+import { Button, ErrorState, IconButton, Row, Screen } from '../../components/ui';
 import { useLiveCollection } from '../../hooks/useLiveQuery';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/hooks';
+import { useServices } from '../../services/ServicesContext';
+import { useAppDispatch } from '../../store';
+import { promptForPushOnce } from '../../store/pushThunks';
 import { PAYMENT_QUEUE_QUERY } from '../../store/staffOrderQueries';
 
 export function StaffOrdersScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const { crashReporter } = useServices();
   const activeOrders = useActiveOrders();
   const paymentQueue = useLiveCollection(PAYMENT_QUEUE_QUERY);
   const [{ day, filter }, setView] = useState<QueueView>({ day: 'today', filter: 'all' });
@@ -43,6 +50,8 @@ export function StaffOrdersScreen() {
   function changeView(view: QueueView) {
     selection.clear();
     setView(view);
+    // A reported transfer expires within 30 minutes, and is the only push that staff receive.
+    if (view.filter === 'payments') dispatch(promptForPushOnce()).catch(crashReporter.record);
   }
 
   function retry() {
@@ -84,12 +93,20 @@ export function StaffOrdersScreen() {
       body="fixed"
       banner={<OfflineBanner />}
       actions={
-        <QueueHeaderActions
-          onSearch={() => navigation.navigate('StaffOrderSearch')}
-          onOpenPickList={() =>
-            navigation.navigate('StaffPickList', { date: day === 'today' ? today : addDays(today, 1) })
-          }
-        />
+        <>
+          <IconButton
+            icon={Search}
+            label={t('staffOrders.queue.search')}
+            onPress={() => navigation.navigate('StaffOrderSearch')}
+          />
+          <HeaderButton
+            icon={ClipboardList}
+            label={t('staffOrders.pickList.title')}
+            onPress={() =>
+              navigation.navigate('StaffPickList', { date: day === 'today' ? today : addDays(today, 1) })
+            }
+          />
+        </>
       }
       headerContent={
         <QueueFilters

@@ -160,7 +160,7 @@ describe('StaffPricesScreen', () => {
   it('leads to the product form when there are no products', async () => {
     const { user, navigationActions } = await renderSheet({ products: [] });
 
-    await user.press(getButton('Add a product'));
+    await user.press(getButton('Add product'));
 
     expect(navigationActions).toMatchObject([{ payload: { name: 'StaffProductForm' } }]);
   });

@@ -1,4 +1,5 @@
 import { searchProductIds } from '@petik/domain';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -34,11 +35,13 @@ export function StaffPricesScreen() {
       {(status === 'offline' || status === 'error') && <LoadFailure status={status} />}
       {status === 'ready' && (
         <EmptyState
-          title={t('priceSheet.empty.title')}
-          message={t('priceSheet.empty.message')}
+          title={t('staffCatalog.list.emptyTitle')}
+          message={t('priceSheet.emptyMessage')}
+          art={['carrot', 'tomato']}
           action={{
-            label: t('priceSheet.empty.action'),
-            onPress: () => navigation.navigate('StaffProductForm', {}),
+            label: t('staffCatalog.list.add'),
+            icon: Plus,
+            onPress: () => navigation.navigate('StaffProductForm'),
           }}
         />
       )}
@@ -90,9 +93,8 @@ function PriceSheet() {
         <PriceTable key={JSON.stringify(filters)} {...tableProps} />
       ) : (
         <EmptyState
-          title={t('priceSheet.noMatch.title')}
-          message={t('priceSheet.noMatch.message')}
-          action={{ label: t('priceSheet.filters.clear'), onPress: () => setFilters(NO_SHEET_FILTERS) }}
+          title={t('staffCatalog.list.noMatchTitle')}
+          action={{ label: t('staffCatalog.list.showAll'), onPress: () => setFilters(NO_SHEET_FILTERS) }}
         />
       )}
     </Screen>

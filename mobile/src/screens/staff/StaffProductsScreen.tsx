@@ -1,4 +1,3 @@
-import { type Product, searchProductIds } from '@petik/domain';
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -7,33 +6,16 @@ import { OfflineBanner } from '../../components/app/OfflineBanner';
 import { ProductFilterChips } from '../../components/staffCatalog/ProductFilterChips';
 import { matchesProductFilter, type ProductFilter } from '../../components/staffCatalog/productFilters';
 import { StaffProductRow } from '../../components/staffCatalog/StaffProductRow';
+import { useListedProducts } from '../../components/staffCatalog/useListedProducts';
 import { LoadPlaceholder } from '../../components/staffShop/LoadPlaceholder';
 import { SetupReminder } from '../../components/staffShop/SetupReminder';
 import { useCatalogLoadState } from '../../components/staffShop/useShopData';
 import { Button, EmptyState, PanelSlice, Screen, SearchField } from '../../components/ui';
-import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/hooks';
-import { selectProducts, selectProductsById, useAppSelector } from '../../store';
+import { selectProducts, useAppSelector } from '../../store';
 
 const ALL_FILTER: ProductFilter = { kind: 'all' };
-
-/** Lists by name, or by relevance for a query. A search of all products also finds archived ones. */
-function useListedProducts(query: string, filter: ProductFilter): Product[] {
-  const { locale, localizeText } = useTranslation();
-  const productById = useAppSelector(selectProductsById);
-  const searchIndex = useSearchIndex();
-
-  if (searchIndex && query.trim() !== '') {
-    return searchProductIds(searchIndex, query)
-      .flatMap((productId) => productById[productId] ?? [])
-      .filter((product) => filter.kind === 'all' || matchesProductFilter(product, filter));
-  }
-  const collator = new Intl.Collator(locale);
-  return Object.values(productById)
-    .filter((product) => matchesProductFilter(product, filter))
-    .sort((left, right) => collator.compare(localizeText(left.names), localizeText(right.names)));
-}
 
 export function StaffProductsScreen() {
   const { t } = useTranslation();
@@ -42,7 +24,11 @@ export function StaffProductsScreen() {
   const products = useAppSelector(selectProducts);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<ProductFilter>(ALL_FILTER);
-  const listedProducts = useListedProducts(query, filter);
+  // A search of all products also finds archived ones.
+  const isUnfiltered = filter.kind === 'all' && query.trim() !== '';
+  const listedProducts = useListedProducts(query).filter(
+    (product) => isUnfiltered || matchesProductFilter(product, filter),
+  );
   const hasProducts = products.length > 0;
   const addAction = {
     label: t('staffCatalog.list.add'),
@@ -108,7 +94,7 @@ export function StaffProductsScreen() {
           </>
         )
       }
-      banner={<OfflineBanner hasPrices />}
+      banner={loadState.status === 'ready' ? <OfflineBanner hasPrices /> : null}
       body="fixed"
     >
       <SetupReminder />

@@ -33,6 +33,16 @@ it('sends only the changed detail', async () => {
   expectValues({ phone: '+60123456789' });
 });
 
+it('shows the phone number as it is dialled, without counting that as a change', async () => {
+  const { pressButton, expectValues } = await renderSettings('details', { phone: '+60123456789' });
+  expect(screen.getByLabelText('Phone')).toHaveDisplayValue('012-345 6789');
+
+  await fillField('Shop name', 'Petik PJ');
+  await pressButton('Save');
+
+  expectValues({ shopName: 'Petik PJ' });
+});
+
 it('adds a window that starts when the last one ends', async () => {
   const { pressButton, expectValues } = await renderSettings('delivery', {
     deliveryWindows: ['07:00-10:00'],
@@ -44,6 +54,17 @@ it('adds a window that starts when the last one ends', async () => {
   await pressButton('Save');
 
   expectValues({ deliveryWindows: ['07:00-10:00', '10:00-12:30'] });
+});
+
+it('keeps the duration of a new window when its start moves', async () => {
+  const { pressButton, expectValues } = await renderSettings('delivery', { deliveryWindows: [] });
+
+  await pressButton('Add a window');
+  await pressButton('Less From');
+  await pressButton('Add');
+  await pressButton('Save');
+
+  expectValues({ deliveryWindows: ['06:30-09:30'] });
 });
 
 it('adds a closed date and drops past ones', async () => {

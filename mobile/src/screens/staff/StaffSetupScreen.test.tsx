@@ -59,7 +59,7 @@ describe('the guide', () => {
     expect(await screen.findByText('6 of 7 steps done')).toBeOnTheScreen();
     await user.press(screen.getByRole('button', { name: 'Continue' }));
 
-    expect(navigationActions).toMatchObject([{ payload: { name: 'StaffServiceAreas' } }]);
+    expect(navigationActions).toMatchObject([{ payload: { name: 'StaffAddServiceAreas' } }]);
   });
 
   it('says when the shop is open', async () => {

@@ -43,6 +43,20 @@ it('adds the first supplier', async () => {
   });
 });
 
+it('approves a new supplier together with saving it', async () => {
+  const { user, pressButton, services } = await renderSuppliers([]);
+
+  await pressButton('Add supplier');
+  await fireEvent.changeText(await screen.findByLabelText('Supplier name'), 'Ladang Contoh');
+  await user.press(screen.getByRole('checkbox', { name: /^Approve now/ }));
+  await pressButton('Save');
+
+  expect(services.callFunction).toHaveBeenLastCalledWith('setSupplierStatus', {
+    supplierId: 'test-id-1',
+    vettingStatus: 'approved',
+  });
+});
+
 it('offers Retry when the suppliers cannot be read', async () => {
   const { services } = await renderSuppliers([]);
 

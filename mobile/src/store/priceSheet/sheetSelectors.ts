@@ -1,9 +1,9 @@
-import { getLocalizedText, getStockLevel, type Locale, type Product } from '@petik/domain';
+import { getStockLevel, type Locale, type Product } from '@petik/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectCategories, selectProductsById } from '../catalogSlice';
 import type { RootState } from '../createStore';
-import { selectSearchableProducts } from '../searchIndex';
+import { selectProductIdsByName } from '../selectProductIdsByName';
 import { priceDraftValue } from './draftValues';
 
 export type SheetView = { kind: 'all' | 'changed' | 'lowStock' } | { kind: 'category'; categoryId: string };
@@ -15,18 +15,6 @@ export interface SheetFilters {
 }
 
 export const NO_SHEET_FILTERS: SheetFilters = { query: '', view: { kind: 'all' }, supplierId: null };
-
-/** Collation is slow on Hermes, so this runs only when a name changes. */
-const selectProductIdsByName = createSelector(
-  [selectSearchableProducts, (_: RootState, locale: Locale) => locale],
-  (products, locale) => {
-    const collator = new Intl.Collator(locale);
-    return products
-      .map(({ id, names }) => ({ id, name: getLocalizedText(names, locale) }))
-      .sort((left, right) => collator.compare(left.name, right.name))
-      .map(({ id }) => id);
-  },
-);
 
 /** Products that are not archived, by category and then by name. */
 export const selectSheetProducts = createSelector(
