@@ -42,11 +42,11 @@ export function createNetworkControl(page: Page) {
     /** Keeps new queries loading. After 10 seconds without any answer, the SDK reports itself offline. */
     holdQueries: () => context.route(FIRESTORE_URL_PATTERN, holdRoute),
 
-    /** Fails new reads of a collection, by sending them to a collection that the rules deny. */
-    failQueries: (collectionId: string) =>
+    /** Fails new reads of these collections, by sending them to a collection that the rules deny. */
+    failQueries: (...collectionIds: string[]) =>
       context.route(FIRESTORE_URL_PATTERN, (route) => {
         // The request body is URL-encoded JSON, where the ID stands between quotes or slashes.
-        const idPattern = new RegExp(`(?<=%22|%2F)${collectionId}(?=%22|%2F)`, 'g');
+        const idPattern = new RegExp(`(?<=%22|%2F)(${collectionIds.join('|')})(?=%22|%2F)`, 'g');
         return route.continue({
           postData: route.request().postData()?.replace(idPattern, 'deniedCollection'),
         });
