@@ -43,7 +43,7 @@ export function PriceSheetFilters({ filters, onChange, isHidden }: PriceSheetFil
   });
 
   return (
-    <Column gap="sm" style={{ display: isHidden ? 'none' : 'flex' }}>
+    <Column gap="md" style={{ display: isHidden ? 'none' : 'flex' }}>
       <Row>
         <SearchField
           isFlexible

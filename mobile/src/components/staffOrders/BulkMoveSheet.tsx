@@ -97,7 +97,7 @@ function BulkMoveForm({ task, onClose, onMoved, onOpenRefused }: BulkMoveFormPro
       )}
       {plan && (
         <Button
-          label={getMoveLabel(plan.toStatus, t)}
+          label={plan.toStatus === 'confirmed' ? t('common.actions.confirm') : getMoveLabel(plan.toStatus, t)}
           amount={t('staffOrders.orderCount', { count: plan.readyOrders.length })}
           isLoading={isSubmitting}
           isDisabled={isOverLimit}

@@ -132,8 +132,8 @@ export const staffCatalog = defineMessages({
       stock: '库存 {{qty}}',
       held: '预留 {{qty}}',
     },
-    filters: { low: '库存不足', hidden: '已隐藏', archived: '已下架' },
-    status: { low: '库存不足', out: '缺货', archived: '已下架', hidden: '供应商未获批准' },
+    filters: { low: '库存偏低', hidden: '已隐藏', archived: '已下架' },
+    status: { low: '库存偏低', out: '缺货', archived: '已下架', hidden: '供应商未获批准' },
     fields: {
       names: '名称',
       descriptions: '描述',

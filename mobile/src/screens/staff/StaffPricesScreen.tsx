@@ -9,8 +9,9 @@ import { CellEditor } from '../../components/priceSheet/CellEditor';
 import { PriceSheetActions } from '../../components/priceSheet/PriceSheetActions';
 import { PriceSheetFilters } from '../../components/priceSheet/PriceSheetFilters';
 import { PriceTable } from '../../components/priceSheet/PriceTable';
+import { PriceTableSkeleton } from '../../components/priceSheet/PriceTableSkeleton';
 import { useCellNavigation } from '../../components/priceSheet/useCellNavigation';
-import { Button, EmptyState, Screen, SkeletonList } from '../../components/ui';
+import { Button, EmptyState, Screen } from '../../components/ui';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -31,7 +32,7 @@ export function StaffPricesScreen() {
 
   return (
     <Screen title={t('priceSheet.title')} body="fixed">
-      {status === 'loading' && <SkeletonList rowCount={8} hasThumbnails />}
+      {status === 'loading' && <PriceTableSkeleton />}
       {(status === 'offline' || status === 'error') && <LoadFailure status={status} />}
       {status === 'ready' && (
         <EmptyState
