@@ -82,7 +82,7 @@ scene('addresses', async ({ data, openApp, capture }) => {
 
   await page.getByRole('button', { name: t('profile.addresses.add') }).click();
   await page.getByLabel(t('profile.addresses.postcode')).fill('88000');
-  await expect(page.getByText(t('profile.addresses.notServed'))).toBeVisible();
+  await expect(page.getByText(t('catalog.address.notServed'))).toBeVisible();
   await capture('address-form-unserved');
   await page.getByLabel(t('profile.addresses.postcode')).fill('47500');
   await page.getByLabel(t('profile.addresses.line1')).fill('A-12-3, Residensi Contoh, Jalan Contoh 1');
@@ -97,7 +97,7 @@ scene('addresses', async ({ data, openApp, capture }) => {
     `users/${buyer.id}/addresses/1`,
     buildAddress({ id: '1', userId: buyer.id, isDefault: false, ...unservedAddress }),
   );
-  await expect(page.getByText(t('profile.addresses.notServed'))).toBeVisible();
+  await expect(page.getByText(t('catalog.address.notServed'))).toBeVisible();
   await expect(page.getByText(t('profile.addresses.saved'))).toBeHidden();
   await capture('addresses');
   await page.getByRole('button', { name: t('profile.addresses.deleteLabel', { label: 'Kitchen' }) }).click();

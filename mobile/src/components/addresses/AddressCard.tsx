@@ -37,7 +37,7 @@ export function AddressCard({ address, onEdit, onDelete }: AddressCardProps) {
           <Text variant="largeBold">{label}</Text>
           <Text color="textSecondary">{`${line1}\n${postcode} ${city}, ${state}`}</Text>
           <Row>
-            {isUnserved && <Badge tone="warning" label={t('profile.addresses.notServed')} />}
+            {isUnserved && <Badge tone="warning" label={t('catalog.address.notServed')} />}
             {serviceArea && <Badge tone="neutral" label={describeDeliveryFee(serviceArea, translation)} />}
           </Row>
         </Column>

@@ -1,11 +1,18 @@
 import { type Address, addressFieldsSchema, isDefaultRequired } from '@petik/domain';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { z } from 'zod';
 
 import { useMutation } from '../../hooks/useMutation';
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/hooks';
-import { addressChosen, selectAddresses, selectUserId, useAppDispatch, useAppSelector } from '../../store';
+import {
+  addressChosen,
+  selectAddresses,
+  selectProfile,
+  selectUserId,
+  useAppDispatch,
+  useAppSelector,
+} from '../../store';
 import { saveAddress } from '../../store/addressThunks';
 import { OfflineBanner } from '../app/OfflineBanner';
 import { Button, Screen, showToast, useDiscardGuard, useForm } from '../ui';
@@ -30,11 +37,14 @@ export function AddressForm({ title, addressId, savedAddress }: AddressFormProps
   const dispatch = useAppDispatch();
   const userId = useAppSelector(selectUserId);
   const addresses = useAppSelector(selectAddresses);
+  const isBusiness = useAppSelector(selectProfile)?.role === 'business';
+  const firstLabel = t(`profile.addresses.suggestions.${isBusiness ? 'shop' : 'home'}`);
+  const [newValues] = useState({ ...EMPTY_VALUES, label: addresses.length === 0 ? firstLabel : '' });
   // A save whose reply was lost may have committed. Saving again under the same ID adds no duplicate.
   const submittedIdRef = useRef<string | null>(null);
 
   const form = useForm({
-    initialValues: savedAddress ? addressFormSchema.parse(savedAddress) : EMPTY_VALUES,
+    initialValues: savedAddress ? addressFormSchema.parse(savedAddress) : newValues,
     schema: addressFormSchema,
     onSubmit: (fields): Promise<void> => {
       const id = submittedIdRef.current ?? addressId;

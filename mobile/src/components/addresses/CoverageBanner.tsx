@@ -22,7 +22,7 @@ export function CoverageBanner({ postcodeText }: { postcodeText: string }) {
       <Banner
         tone="warning"
         icon={MapPinOff}
-        title={t('profile.addresses.notServed')}
+        title={t('catalog.address.notServed')}
         message={t('profile.addresses.notServedDetail')}
       />
     );

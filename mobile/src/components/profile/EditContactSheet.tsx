@@ -4,7 +4,7 @@ import { useMutation } from '../../hooks/useMutation';
 import { useTranslation } from '../../i18n';
 import { useAppDispatch } from '../../store';
 import { updateProfile } from '../../store/profileThunks';
-import { Button, Column, Sheet, showToast, useForm } from '../ui';
+import { Button, Column, Sheet, SheetDiscardGuard, showToast, useForm } from '../ui';
 import { ContactFields } from './ContactFields';
 
 interface ContactFormProps {
@@ -32,6 +32,7 @@ function ContactForm({ contact, onClose }: ContactFormProps) {
     <Column gap="lg">
       <ContactFields form={form} />
       <Button label={t('common.actions.save')} isLoading={isSubmitting} onPress={form.submitForm} />
+      <SheetDiscardGuard hasUnsavedEdits={form.dirty} />
     </Column>
   );
 }

@@ -30,6 +30,12 @@ it('saves a new address with the city and state of its postcode', async () => {
   expect(navigationActions).toMatchObject([{ type: 'GO_BACK' }]);
 });
 
+it('names a first address, so that only the postcode and street need typing', async () => {
+  await renderScreen(AddressFormScreen, { addresses: [] });
+
+  expect(screen.getByLabelText('Name this address')).toHaveDisplayValue('Home');
+});
+
 it('makes a new address the chosen one', async () => {
   const { store, save } = await fillInOffice();
 

@@ -37,7 +37,7 @@ export function ProfileScreen() {
         />
         <ListRow
           icon={ChartColumn}
-          title={t('profile.spending')}
+          title={t('spending.title')}
           subtitle={t('profile.spendingDetail')}
           onPress={() => navigation.navigate('Spending')}
         />
