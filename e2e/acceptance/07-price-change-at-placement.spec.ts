@@ -16,6 +16,7 @@ test('an order is rejected when staff raise its price from 350 to 400 sen during
     cart: [createCartLine({ product, qty: 2, isApprovedBusiness: false })],
   });
   await page.getByRole('button', { name: t('cart.checkout') }).click();
+  await page.getByRole('radio', { name: t('common.tomorrow') }).click();
   await page.getByRole('radio', { name: t('common.paymentMethod.cod') }).click();
 
   const staffWindow = await openApp({ user: staff, path: '/Tabs/StaffPrices' });

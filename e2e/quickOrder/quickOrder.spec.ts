@@ -10,6 +10,7 @@ function listCheckoutControls({ page, t }: AppWindow, lineCount: number): Locato
   return [
     page.getByRole('button', { name: t('quickOrder.add.button', { count: lineCount }) }),
     page.getByRole('button', { name: t('cart.checkout') }),
+    page.getByRole('radio', { name: t('common.tomorrow') }),
     page.getByRole('radio', { name: t('common.paymentMethod.cod') }),
     page.getByRole('button', { name: t('checkout.placeOrder') }),
   ];
