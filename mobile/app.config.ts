@@ -12,8 +12,8 @@ const PERMISSION_TEXTS = {
   },
   'zh-Hans': {
     NSCameraUsageDescription: 'Petik 需要使用相机拍摄商品照片。',
-    NSPhotoLibraryUsageDescription: 'Petik 会把你选择的照片用作商品图片。',
-    NSPhotoLibraryAddUsageDescription: 'Petik 会把付款二维码保存到你的相册。',
+    NSPhotoLibraryUsageDescription: 'Petik 会把您选择的照片用作商品图片。',
+    NSPhotoLibraryAddUsageDescription: 'Petik 会把付款二维码保存到您的相册。',
   },
   ms: {
     NSCameraUsageDescription: 'Petik menggunakan kamera untuk mengambil gambar produk.',

@@ -6,12 +6,12 @@ export function createRetailCart(product: Product, qty: number) {
   return [createCartLine({ product, qty, isApprovedBusiness: false })];
 }
 
-export async function listOrders(buyer: TestUser): Promise<Order[]> {
+export async function listOrders(buyer: Pick<TestUser, 'id'>): Promise<Order[]> {
   const snapshot = await database.orders.where('userId', '==', buyer.id).get();
   return snapshot.docs.map((document) => document.data());
 }
 
-export async function waitForOnlyOrder(buyer: TestUser): Promise<Order> {
+export async function waitForOnlyOrder(buyer: Pick<TestUser, 'id'>): Promise<Order> {
   await expect.poll(() => listOrders(buyer)).toHaveLength(1);
   const [order] = await listOrders(buyer);
   if (!order) throw new Error(`No order for userId "${buyer.id}"`);

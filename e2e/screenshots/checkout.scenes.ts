@@ -96,7 +96,7 @@ scene('checkout address', async ({ data, openApp, capture }) => {
     .getAddresses(buyer.id)
     .doc('0')
     .set(buildAddress({ userId: buyer.id, postcode: '41000', city: 'Klang' }));
-  await expect(page.getByRole('status').getByText(t('checkout.problem.areaNotServed'))).toBeVisible();
+  await expect(page.getByRole('status').getByText(t('catalog.address.notServed'))).toBeVisible();
   await capture('checkout-not-served');
 });
 

@@ -7,7 +7,7 @@ export const clockSlice = createSlice({
   /** `offsetMs` is the server's time minus the device's. */
   initialState: { offsetMs: 0 },
   reducers: {
-    clockOffsetMeasured(state, { payload: offsetMs }: PayloadAction<number>) {
+    clockOffsetRestored(state, { payload: offsetMs }: PayloadAction<number>) {
       state.offsetMs = offsetMs;
     },
     serverTimeReceived(state, { payload }: PayloadAction<{ serverNowMs: number; deviceNowMs: number }>) {
@@ -17,7 +17,7 @@ export const clockSlice = createSlice({
   selectors: { selectClockOffsetMs: (state) => state.offsetMs },
 });
 
-export const { clockOffsetMeasured, serverTimeReceived } = clockSlice.actions;
+export const { clockOffsetRestored, serverTimeReceived } = clockSlice.actions;
 export const { selectClockOffsetMs } = clockSlice.selectors;
 
 export const getServerNowMs = (): AppThunk<number> => (_, getState) =>

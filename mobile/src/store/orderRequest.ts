@@ -7,6 +7,7 @@ import {
 import { z } from 'zod';
 
 import { cartLinesRemoved, orderRejected } from './cartSlice';
+import { checkoutChoicesValue } from './checkoutChoices';
 import { checkoutNoteValue } from './checkoutNote';
 import { getServerNowMs } from './clockSlice';
 import type { AppThunk, RootState } from './createStore';
@@ -23,7 +24,7 @@ const orderAttemptSchema = z.object({
   sentAt: z.number(),
   outcome: z.enum(['unknown', 'placed', 'notPlaced']),
 });
-export type OrderAttempt = z.infer<typeof orderAttemptSchema>;
+type OrderAttempt = z.infer<typeof orderAttemptSchema>;
 
 /** The latest `placeOrder` request. While its outcome is unknown, no other request is sent. */
 export const orderAttemptValue = definePersistedValue({
@@ -47,6 +48,7 @@ const recordOutcome =
 
     dispatch(cartLinesRemoved(attempt.request.lines.map(({ productId }) => productId)));
     dispatch(checkoutNoteValue.set(''));
+    dispatch(checkoutChoicesValue.set(null));
     dispatch(promptForPushOnce()).catch(crashReporter.record);
   };
 

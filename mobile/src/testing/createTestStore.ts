@@ -18,7 +18,7 @@ import {
   addressesReceived,
   businessProfileReceived,
   categoriesReceived,
-  clockOffsetMeasured,
+  clockOffsetRestored,
   contractPricesReceived,
   createStore,
   favoritesReceived,
@@ -82,7 +82,7 @@ export function createTestStore(services: Services, state: TestState = {}) {
   const actions = [
     localeChosen(state.locale ?? 'en'),
     networkChanged(!state.isOffline),
-    clockOffsetMeasured((state.nowMs ?? TEST_NOW_MS) - Date.now()),
+    clockOffsetRestored((state.nowMs ?? TEST_NOW_MS) - Date.now()),
     ...(state.isSignedOut ? [sessionEnded()] : listSessionActions(state)),
     ...(state.actions ?? []),
   ];

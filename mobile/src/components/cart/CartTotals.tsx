@@ -8,7 +8,8 @@ import {
   useAppSelector,
 } from '../../store';
 import { useAddressChooser } from '../catalog/useAddressChooser';
-import { AmountRow, Banner, Divider, Panel, Text } from '../ui';
+import { AmountRow, Banner, Divider, Panel } from '../ui';
+import { WholesaleSavingText } from './WholesaleSavingText';
 
 function DeliveryFeeRow({ onChangeAddress }: { onChangeAddress: () => void }) {
   const { t, formatFee } = useTranslation();
@@ -53,11 +54,7 @@ export function CartTotals({ summary }: { summary: CartSummary }) {
       <DeliveryFeeRow onChangeAddress={chooseAddress} />
       <Divider />
       <AmountRow isTotal label={t('common.total')} amount={formatMoney(totalSen)} />
-      {summary.savingSen > 0 && (
-        <Text variant="captionBold" color="accentText">
-          {t('cart.totals.saving', { amount: formatMoney(summary.savingSen) })}
-        </Text>
-      )}
+      <WholesaleSavingText savingSen={summary.savingSen} />
       {addressSheet}
     </Panel>
   );

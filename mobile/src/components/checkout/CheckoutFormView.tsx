@@ -1,11 +1,10 @@
 import type { Order } from '@petik/domain';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useServices } from '../../services/ServicesContext';
-import { DeliveryAddressSheet } from '../catalog/DeliveryAddressSheet';
+import { useAddressChooser } from '../catalog/useAddressChooser';
 import { Button, Column, Screen } from '../ui';
 import { AddressPanel } from './AddressPanel';
 import { CheckoutSummary } from './CheckoutSummary';
@@ -24,7 +23,7 @@ export function CheckoutFormView({ lastOrder, placement }: Props) {
   const navigation = useAppNavigation();
   const { createId } = useServices();
   const form = useCheckoutForm(lastOrder);
-  const [isAddressSheetOpen, setIsAddressSheetOpen] = useState(false);
+  const { chooseAddress, addressSheet } = useAddressChooser();
 
   const { lines, address, acceptedDeliveryFeeSen } = form.values;
   const { totalSen } = calculateAcceptedTotals(lines, acceptedDeliveryFeeSen ?? 0);
@@ -32,18 +31,13 @@ export function CheckoutFormView({ lastOrder, placement }: Props) {
     form.problem ?? (placement.rejection && findRemainingProblem(placement.rejection, form.values));
   const draft = form.problem ? null : buildOrderDraft(form.values);
 
-  function changeAddress() {
-    if (address) setIsAddressSheetOpen(true);
-    else navigation.navigate('AddressForm', {});
-  }
-
   return (
     <Screen
       title={t('checkout.title')}
       onBack={navigation.goBack}
       footer={
         <>
-          {problem && <ProblemBanner problem={problem} form={form} onChangeAddress={changeAddress} />}
+          {problem && <ProblemBanner problem={problem} form={form} onChangeAddress={chooseAddress} />}
           <CheckoutSummary values={form.values} />
           <Button
             label={t('checkout.placeOrder')}
@@ -56,12 +50,12 @@ export function CheckoutFormView({ lastOrder, placement }: Props) {
       }
     >
       <Column gap="sm" style={placement.isSubmitting && styles.locked}>
-        <AddressPanel address={address} onChange={changeAddress} />
+        <AddressPanel address={address} onChange={chooseAddress} />
         <DeliveryPanel form={form} />
         <PaymentMethodPanel form={form} />
         <RequestLinesPanel lines={lines} />
       </Column>
-      <DeliveryAddressSheet isOpen={isAddressSheetOpen} onClose={() => setIsAddressSheetOpen(false)} />
+      {addressSheet}
     </Screen>
   );
 }

@@ -39,7 +39,7 @@ export function ProblemBanner({ problem, form, onChangeAddress }: Props) {
         };
       case 'areaNotServed':
         return {
-          message: t('checkout.problem.areaNotServed'),
+          message: t('catalog.address.notServed'),
           action: { label: t('common.actions.change'), onPress: onChangeAddress },
         };
       case 'slotUnavailable':

@@ -1,6 +1,7 @@
-import { calculateLineTotalSen, type PlaceOrderRequest } from '@petik/domain';
+import { calculateLineTotalSen, findReachedTier, type PlaceOrderRequest } from '@petik/domain';
 import { useState } from 'react';
 
+import { useBuyerTerms } from '../../hooks/useBuyerTerms';
 import { useTranslation } from '../../i18n';
 import { selectCartLine, selectProductById, useAppSelector } from '../../store';
 import { ProductThumbnail } from '../catalog/ProductThumbnail';
@@ -13,6 +14,9 @@ function RequestLineRow({ productId, qty, acceptedPriceSen }: PlaceOrderRequest[
   const product = useAppSelector((state) => selectProductById(state, productId));
   const cartLine = useAppSelector((state) => selectCartLine(state, productId));
   const details = product ?? cartLine;
+  const buyerTerms = useBuyerTerms(productId);
+  const tier = product && findReachedTier({ product, qty, ...buyerTerms });
+  const hasTierPrice = tier?.unitPriceSen === acceptedPriceSen && tier.kind !== 'retail';
 
   return (
     <Row accessible gap="md">
@@ -23,6 +27,14 @@ function RequestLineRow({ productId, qty, acceptedPriceSen }: PlaceOrderRequest[
         </Text>
         <Text variant="caption" color="textSecondary">
           {`${details ? formatQty(qty, details.unit) : formatNumber(qty)} × ${formatMoney(acceptedPriceSen)}`}
+          {hasTierPrice && (
+            <>
+              {' · '}
+              <Text variant="captionBold" color="accentText">
+                {t(`common.tier.${tier.kind}`)}
+              </Text>
+            </>
+          )}
         </Text>
       </Column>
       <Text variant="bodyBold">{formatMoney(calculateLineTotalSen(qty, acceptedPriceSen))}</Text>

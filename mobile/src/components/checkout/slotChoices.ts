@@ -48,6 +48,12 @@ export function findDefaultSlot(usualWindow: string | undefined, context: SlotCo
 export function findReplacementSlot(closedSlot: DeliverySlot, context: SlotContext): DeliverySlot | null {
   const openSlots = listOpenSlots(context);
   const getSortKey = ({ slotDate, slotWindow }: DeliverySlot) => `${slotDate} ${slotWindow}`;
+  // After midnight, an order scheduled for tomorrow is an ordinary one in the same window.
+  const ordinarySlot = openSlots.find(
+    (slot) => getSortKey(slot) === getSortKey(closedSlot) && slot.scheduledFor !== closedSlot.scheduledFor,
+  );
+  if (ordinarySlot) return ordinarySlot;
+
   const earlierSlots = openSlots.filter((slot) => getSortKey(slot) < getSortKey(closedSlot));
   return openSlots.find((slot) => getSortKey(slot) > getSortKey(closedSlot)) ?? earlierSlots.at(-1) ?? null;
 }

@@ -1,4 +1,4 @@
-import { type DeliverySlot, listPaymentOptions, type Order, validateSlot } from '@petik/domain';
+import { type DeliverySlot, listPaymentOptions, type Order, type PaymentMethod } from '@petik/domain';
 import { useState } from 'react';
 
 import { usePersistedValue } from '../../hooks/usePersistedValue';
@@ -12,16 +12,8 @@ import {
   selectShopSettings,
   useAppSelector,
 } from '../../store';
-import { type OrderAttempt, orderAttemptValue } from '../../store/orderRequest';
 import { type CheckoutValues, findFormProblem } from './checkoutValues';
-import { findDefaultSlot, type SlotContext } from './slotChoices';
-
-/** A buyer who returns from a rejected order finds the same choices, unless their slot has since closed. */
-function findRequestToResume(attempt: OrderAttempt | null, context: SlotContext) {
-  if (!attempt || attempt.outcome === 'placed') return null;
-  const isSlotOpen = validateSlot({ ...context, slot: attempt.request }) === null;
-  return attempt.outcome === 'unknown' || isSlotOpen ? attempt.request : null;
-}
+import { useCheckoutChoices } from './useCheckoutChoices';
 
 /** Holds the fee first shown for each postcode, so that a new fee is never accepted without a tap. */
 function useAcceptedDeliveryFee() {
@@ -45,13 +37,10 @@ export function useCheckoutForm(lastOrder: Order | undefined) {
   const serviceArea = useAppSelector(selectChosenServiceArea);
   const isOffline = useAppSelector(selectIsOffline);
   const slotContext = { settings, nowMs };
-  const resumedRequest = findRequestToResume(useAppSelector(orderAttemptValue.select), slotContext);
-
-  // Stored once found: a slot that closes is reported, never replaced unseen.
-  const [slot, setSlot] = useState<DeliverySlot | null>(resumedRequest);
-  const defaultSlot = slot ? null : findDefaultSlot(lastOrder?.slotWindow, slotContext);
-  if (defaultSlot) setSlot(defaultSlot);
-  const [chosenMethod, setPaymentMethod] = useState(resumedRequest?.paymentMethod);
+  const [{ slot, paymentMethod: chosenMethod }, changeChoices] = useCheckoutChoices(
+    lastOrder?.slotWindow,
+    slotContext,
+  );
   const [note, setNote] = usePersistedValue(checkoutNoteValue);
   const { acceptedDeliveryFeeSen, acceptDeliveryFee } = useAcceptedDeliveryFee();
 
@@ -80,8 +69,8 @@ export function useCheckoutForm(lastOrder: Order | undefined) {
     problem: findFormProblem(values, { ...slotContext, isOffline, serviceArea, paymentOptions }),
     slotContext,
     paymentOptions,
-    setSlot,
-    setPaymentMethod,
+    setSlot: (newSlot: DeliverySlot) => changeChoices({ slot: newSlot }),
+    setPaymentMethod: (paymentMethod: PaymentMethod) => changeChoices({ paymentMethod }),
     setNote,
     acceptDeliveryFee,
   };

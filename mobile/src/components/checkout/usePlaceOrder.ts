@@ -21,7 +21,9 @@ export function usePlaceOrder() {
 
   function openPlacedOrder(orderId: string, { paymentMethod }: PlaceOrderRequest) {
     playImpactHaptic();
-    navigation.replace('OrderDetail', { orderId });
+    // Going back from the order then shows the buyer's orders, not the emptied cart.
+    openTab('Orders');
+    navigation.navigate('OrderDetail', { orderId });
     if (paymentMethod !== 'cod') navigation.navigate('Payment', { orderId });
   }
 

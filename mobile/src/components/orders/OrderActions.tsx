@@ -1,4 +1,4 @@
-import { getBalanceDueSen, type Order } from '@petik/domain';
+import { canCancelOrder, getBalanceDueSen, type Order } from '@petik/domain';
 
 import { useTranslation } from '../../i18n';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -23,6 +23,7 @@ export function OrderActions({ order }: { order: Order }) {
     );
   }
 
+  const isNewOrder = canCancelOrder(order, 'buyer');
   const isCancelledWhilePaying =
     order.status === 'cancelled' && order.paymentMethod !== 'cod' && order.paidSen === 0;
   return (
@@ -31,7 +32,12 @@ export function OrderActions({ order }: { order: Order }) {
       {isCancelledWhilePaying && (
         <Button variant="secondary" label={t('checkout.pay.title')} onPress={openPayment} />
       )}
-      <ReorderButton isFlexible order={order} label={t('orders.reorder.action')} />
+      <ReorderButton
+        isFlexible
+        variant={isNewOrder ? 'secondary' : 'primary'}
+        order={order}
+        label={t('orders.reorder.action')}
+      />
     </Row>
   );
 }

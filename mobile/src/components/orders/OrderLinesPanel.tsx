@@ -1,6 +1,7 @@
-import type { Order } from '@petik/domain';
+import { calculateWholesaleSavingSen, type Order } from '@petik/domain';
 
 import { useTranslation } from '../../i18n';
+import { WholesaleSavingText } from '../cart/WholesaleSavingText';
 import { Badge, Divider, Panel } from '../ui';
 import { TONE_BY_PAYMENT_STATUS } from './orderAppearance';
 import { OrderLineRow } from './OrderLineRow';
@@ -25,6 +26,9 @@ export function OrderLinesPanel({ order }: { order: Order }) {
           />
         }
       />
+      {order.status !== 'cancelled' && (
+        <WholesaleSavingText savingSen={calculateWholesaleSavingSen(order.lines)} />
+      )}
     </Panel>
   );
 }

@@ -6,15 +6,12 @@ import { AmountRow, Column } from '../ui';
 
 /** `totalAccessory` goes beside the word Total, such as a payment badge. */
 export function OrderTotals({ order, totalAccessory }: { order: Order; totalAccessory?: ReactNode }) {
-  const { t, formatMoney } = useTranslation();
+  const { t, formatFee, formatMoney } = useTranslation();
 
   return (
     <Column gap="sm">
       <AmountRow label={t('common.subtotal')} amount={formatMoney(order.subtotalSen)} />
-      <AmountRow
-        label={t('common.deliveryFee')}
-        amount={order.deliveryFeeSen === 0 ? t('common.free') : formatMoney(order.deliveryFeeSen)}
-      />
+      <AmountRow label={t('common.deliveryFee')} amount={formatFee(order.deliveryFeeSen)} />
       <AmountRow
         isTotal
         label={t('common.total')}

@@ -9,7 +9,7 @@ import { Button, showToast } from '../ui';
 import type { ButtonProps } from '../ui/Button';
 import { ReorderSheet } from './ReorderSheet';
 
-type Props = { order: Order } & Pick<ButtonProps, 'label' | 'isFlexible'>;
+type Props = { order: Order } & Pick<ButtonProps, 'label' | 'isFlexible' | 'variant'>;
 
 /** Adds the order's lines to the cart at today's prices, and opens the cart unless something was left out. */
 export function ReorderButton({ order, ...buttonProps }: Props) {

@@ -15,7 +15,6 @@ export const spending = defineMessages({
     empty: {
       title: 'No spending yet',
       message: 'After your first order, you will see what you spend each month here.',
-      action: 'Browse vegetables',
     },
     statement: {
       export: 'Export the statement for {{month}}',
@@ -34,7 +33,7 @@ export const spending = defineMessages({
     monthOrders: '{{month}}的订单',
     showMoreOrders: '查看更多订单',
     countingRule: '按送货日期统计，含运费，不含已取消的订单。',
-    empty: { title: '还没有消费记录', message: '下单后，这里会显示您每个月的消费。', action: '去选菜' },
+    empty: { title: '还没有消费记录', message: '下单后，这里会显示您每个月的消费。' },
     statement: { export: '导出{{month}}的月结单', noOrders: '这个月没有可导出的订单。' },
     invoice: { share: '发票', notPacked: '此订单没有发票。' },
   },
@@ -53,7 +52,6 @@ export const spending = defineMessages({
     empty: {
       title: 'Belum ada perbelanjaan',
       message: 'Selepas pesanan pertama, perbelanjaan bulanan anda akan dipaparkan di sini.',
-      action: 'Lihat sayur',
     },
     statement: {
       export: 'Eksport penyata {{month}}',

@@ -4,7 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import {
   checkoutNoteValue,
-  clockOffsetMeasured,
+  clockOffsetRestored,
   productsReceived,
   selectCartLineCount,
   selectClockOffsetMs,
@@ -30,7 +30,8 @@ it('empties the cart and the note, then opens a cash order', async () => {
   await user.press(getPlaceOrderButton());
 
   expect(navigationActions).toMatchObject([
-    { type: 'REPLACE', payload: { name: 'OrderDetail', params: { orderId: 'PK7M4Q2X' } } },
+    { payload: { name: 'Tabs', params: { screen: 'Orders' } } },
+    { payload: { name: 'OrderDetail', params: { orderId: 'PK7M4Q2X' } } },
   ]);
   expect(selectCartLineCount(store.getState())).toBe(0);
   expect(checkoutNoteValue.select(store.getState())).toBe('');
@@ -42,6 +43,7 @@ it('opens Payment above the order for an online method', async () => {
   await user.press(getPlaceOrderButton());
 
   expect(navigationActions).toMatchObject([
+    { payload: { name: 'Tabs' } },
     { payload: { name: 'OrderDetail' } },
     { payload: { name: 'Payment' } },
   ]);
@@ -89,7 +91,7 @@ it('keeps the cart and form and offers tomorrow when a slot chosen at 17:58 is s
   await user.press(screen.getByRole('radio', { name: /Cash on delivery/ }));
 
   await user.press(getPlaceOrderButton());
-  await act(() => store.dispatch(clockOffsetMeasured(selectClockOffsetMs(store.getState()) + 3 * MINUTE_MS)));
+  await act(() => store.dispatch(clockOffsetRestored(selectClockOffsetMs(store.getState()) + 3 * MINUTE_MS)));
 
   expect(screen.getByText('Orders for today closed at 6 pm.')).toBeOnTheScreen();
   expect(selectCartLineCount(store.getState())).toBe(1);
@@ -146,5 +148,5 @@ it('replaces the form after a lost response, and retries the same request', asyn
 
   const [firstRequest, secondRequest] = listSentRequests(services);
   expect(secondRequest).toEqual(firstRequest);
-  expect(navigationActions[0]).toMatchObject({ payload: { name: 'OrderDetail' } });
+  expect(navigationActions[1]).toMatchObject({ payload: { name: 'OrderDetail' } });
 });

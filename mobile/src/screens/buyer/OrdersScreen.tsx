@@ -35,7 +35,7 @@ export function OrdersScreen() {
           variant="tonal"
           size="small"
           icon={ChartColumn}
-          label={t('orders.spending')}
+          label={t('spending.title')}
           onPress={() => navigation.navigate('Spending')}
         />
       }

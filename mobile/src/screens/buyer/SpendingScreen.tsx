@@ -48,7 +48,7 @@ export function SpendingScreen({ navigation }: ScreenProps<'Spending'>) {
           art={['broccoli', 'tomato']}
           title={t('spending.empty.title')}
           message={t('spending.empty.message')}
-          action={{ label: t('spending.empty.action'), onPress: () => openTab('Home') }}
+          action={{ label: t('cart.empty.browse'), onPress: () => openTab('Home') }}
         />
       )}
       {selectedSummary && (

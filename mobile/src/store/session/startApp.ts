@@ -1,6 +1,6 @@
 import type { AuthUser, Services, Unsubscribe } from '../../services/types';
 import { selectHasListenerFailed } from '../catalogSlice';
-import { clockOffsetMeasured } from '../clockSlice';
+import { clockOffsetRestored } from '../clockSlice';
 import { networkChanged, serverReachabilityChanged } from '../connectivitySlice';
 import type { AppStore } from '../createStore';
 import { liveQueryApi } from '../liveQueryApi';
@@ -33,7 +33,7 @@ async function endSession(store: AppStore, { storage, removeSharedFiles, crashRe
 async function restoreStoredState(store: AppStore, services: Services) {
   const { preferences, clockOffsetMs, signedInUser } = await readDeviceData(services.storage);
   if (preferences) store.dispatch(preferencesRestored(preferences));
-  if (clockOffsetMs) store.dispatch(clockOffsetMeasured(clockOffsetMs));
+  if (clockOffsetMs) store.dispatch(clockOffsetRestored(clockOffsetMs));
   if (signedInUser) await startSession(store, services, signedInUser);
 }
 
