@@ -1,14 +1,20 @@
 import { z } from 'zod';
 
 import type { CallableContracts } from '../common/contract';
-import { documentIdSchema, emailSchema, priceSenSchema, timestampSchema } from '../common/fieldSchemas';
+import {
+  createRequiredTextSchema,
+  documentIdSchema,
+  emailSchema,
+  priceSenSchema,
+  timestampSchema,
+} from '../common/fieldSchemas';
 import { localeSchema } from '../common/locale';
 import { devicePlatformSchema } from '../users/userSchemas';
 import type { ContractPriceIssue } from './businessRules';
 import { businessDetailsSchema, contactDetailsSchema, rejectionReasonSchema } from './profileSchemas';
 import { type CodeSendRefusal, newPasswordSchema, signInCodeSchema } from './signInRules';
 
-const pushTokenSchema = z.string().min(1).max(4096);
+const pushTokenSchema = createRequiredTextSchema(4096);
 
 /** `appliedAt` identifies the version of the application that the reviewer read. */
 const reviewTargetShape = { userId: documentIdSchema, appliedAt: timestampSchema };
@@ -73,7 +79,7 @@ export interface AccountResults {
     | { kind: 'accountDisabled' };
   createProfile: { kind: 'ok' } | { kind: 'emailNotVerified' };
   syncRoleClaim: { kind: 'ok' } | { kind: 'profileNotFound' };
-  applyForBusiness: { kind: 'ok' } | { kind: 'alreadyApproved' };
+  applyForBusiness: { kind: 'ok' } | { kind: 'alreadyApproved' } | { kind: 'forbidden' };
   reviewBusiness: { kind: 'ok' } | { kind: 'businessNotFound' } | { kind: 'applicationChanged' };
   setContractPrice:
     | { kind: 'ok' }

@@ -1,7 +1,10 @@
+import { buildUser } from '@petik/domain/testing';
 import { describe, expect, it } from 'vitest';
 
 import { addAuthUser, getRoles } from '../../test/support/accounts';
 import { createTestBackend } from '../../test/support/testBackend';
+import type { UserCaller } from '../core/authorizeCaller';
+import { applyForBusiness } from './applyForBusiness';
 
 const DETAILS = { companyName: 'Kedai Contoh', regNo: 'JM1034075-K' };
 
@@ -16,6 +19,16 @@ describe('applyForBusiness', () => {
     const profile = (await backend.database.businessProfiles.doc(buyer.uid).get()).data();
     expect(profile).toMatchObject({ ...DETAILS, status: 'pending' });
     expect(await getRoles(backend, buyer.uid)).toEqual({ stored: 'business', claim: 'business' });
+  });
+
+  it('keeps a staff role that was granted after the caller was authorized', async () => {
+    const { addUser, database, dependencies } = await createTestBackend();
+    const staff = await addUser({ role: 'staff' });
+    const caller = { ...staff, user: buildUser({ id: staff.uid, role: 'consumer' }) } as UserCaller;
+
+    await applyForBusiness({ request: DETAILS, caller, dependencies });
+
+    expect((await database.users.doc(staff.uid).get()).data()?.role).toBe('staff');
   });
 
   it('returns a rejected business to pending and clears the reason', async () => {

@@ -14,6 +14,8 @@ export function applyForBusiness({
     const userRef = database.users.doc(uid);
     const profileRef = database.businessProfiles.doc(uid);
     const user = (await transaction.get(userRef)).data();
+    // The account may have been deleted or made staff since the caller was authorized.
+    if (!user || user.role === 'staff') return { kind: 'forbidden' };
     const profile = (await transaction.get(profileRef)).data();
     if (profile?.status === 'approved') return { kind: 'alreadyApproved' };
 
@@ -23,7 +25,7 @@ export function applyForBusiness({
       profile.regNo === request.regNo;
     if (isRetry) return { kind: 'ok' };
 
-    if (user?.role === 'consumer') await setRoleClaim(auth, uid, 'business');
+    if (user.role === 'consumer') await setRoleClaim(auth, uid, 'business');
     transaction.update(userRef, { role: 'business' });
     transaction.set(profileRef, buildPendingBusinessProfile(uid, request, getNowMs()));
     return { kind: 'ok' };

@@ -182,3 +182,22 @@ describe('deleteAccount', () => {
     expect(await deleteAccount(backend, backend.staff)).toEqual({ kind: 'staffAccount' });
   });
 });
+
+it("removes a former staff member's name from the price sheet history", async () => {
+  const { callFunction, database, staff } = await createOrderBackend();
+  const change = {
+    productId: 'bayam',
+    values: {},
+    replacedValues: {},
+    deliveredQty: 5,
+    isLargeMoveConfirmed: false,
+  };
+  await callFunction('publishPriceSheet', { requestId: 'sheet-1', changes: [change] }, staff);
+  await database.users.doc(staff.uid).update({ role: 'consumer' });
+
+  await callFunction('deleteAccount', {}, staff);
+
+  expect((await database.firestore.doc('priceSheetPublications/sheet-1').get()).get('publishedByName')).toBe(
+    '—',
+  );
+});

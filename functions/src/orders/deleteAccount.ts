@@ -3,6 +3,7 @@ import { type OperationResult, RECENT_SIGN_IN_MS } from '@petik/domain';
 import { findAuthUser } from '../accounts/authUsers';
 import type { OperationContext } from '../core/createCallable';
 import type { Database } from '../core/database';
+import { anonymizePublications } from '../priceSheet/publications';
 import { anonymizeBuyerOrders } from './anonymizeBuyerOrders';
 import { runOrderTransaction } from './orderTransaction';
 
@@ -49,6 +50,7 @@ export async function deleteAccount({
   // Until the profile was gone, the user's devices and the spending trigger could still write.
   await deleteOwnedDocuments(database, userId);
 
+  await anonymizePublications(database, userId);
   if (await findAuthUser(auth, { uid: userId })) await auth.deleteUser(userId);
   return { kind: 'ok' };
 }

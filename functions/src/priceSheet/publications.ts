@@ -43,3 +43,11 @@ export function writePublication(
     transaction.set(getPublicationPages(database, publication.id).doc(page.id), page);
   }
 }
+
+/** Removes the name of a former staff member who deletes their account. A dash reads the same in every language. */
+export async function anonymizePublications({ firestore }: Database, userId: string): Promise<void> {
+  const { docs } = await getCollection<Publication>(firestore, PUBLICATIONS_PATH)
+    .where('publishedByUserId', '==', userId)
+    .get();
+  await Promise.all(docs.map(({ ref }) => ref.update({ publishedByName: '—' })));
+}
