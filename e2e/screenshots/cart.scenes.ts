@@ -83,6 +83,11 @@ scene('cart without a catalog', async ({ data, openApp, capture }) => {
   await goTo('/Tabs/Cart');
   await expect(page.getByText(t('catalog.address.notServed'))).toBeVisible();
   await capture('cart-error');
+
+  await network.holdQueries();
+  await page.getByRole('button', { name: t('common.actions.retry') }).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('cart-loading');
 });
 
 scene('first launch', async ({ data, openApp, capture }) => {

@@ -51,7 +51,7 @@ scene('business home and search', async ({ data, openApp, capture }) => {
 scene('business product detail', async ({ data, openApp, capture }) => {
   const user = await data.createBusiness();
   const tomato = await data.getProduct('tomato');
-  const { page, t, localizeText, formatQty } = await openApp({
+  const { page, t, localizeText, formatQty, network } = await openApp({
     user,
     path: '/ProductDetail?productId=tomato',
   });
@@ -71,12 +71,13 @@ scene('business product detail', async ({ data, openApp, capture }) => {
   await capture('detail-quantity-sheet');
 
   await page.getByRole('textbox').fill('9');
+  await capture('detail-quantity-price');
   await getButton(t('common.actions.done')).click();
   await data.createDocument(`businessProfiles/${user.id}/contractPrices/tomato`, {
     productId: 'tomato',
     priceSen: (tomato.wholesalePriceSen ?? 0) - 10,
   });
-  await expect(page.getByText(t('common.tier.contract'))).toBeVisible();
+  await expect(page.getByText(t('common.tier.contract'), { exact: true })).toBeVisible();
   await capture('detail-contract-price');
 
   await getButton(t('catalog.detail.photo', { position: 1, count: 2 })).click();
@@ -86,6 +87,10 @@ scene('business product detail', async ({ data, openApp, capture }) => {
 
   await page.getByRole('img', { name: t('common.tier.wholesale') }).click();
   await capture('detail-price-history');
+
+  await network.goOffline();
+  await page.getByText(t('common.offline.pricesMayHaveChanged')).last().scrollIntoViewIfNeeded();
+  await capture('detail-offline');
 });
 
 scene('consumer product detail', async ({ data, openApp, capture }) => {

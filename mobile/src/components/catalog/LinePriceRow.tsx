@@ -13,13 +13,17 @@ interface LinePriceRowProps {
 
 /** Shows the tier, unit price and total of `qty`, and a dash while `qty` is null. */
 export function LinePriceRow({ product, qty, otherQty = 0 }: LinePriceRowProps) {
-  const { formatMoney } = useTranslation();
+  const { t, formatMoney } = useTranslation();
   const tier = findReachedTier({ product, qty: addQty(qty ?? 0, otherQty), ...useBuyerTerms(product.id) });
 
   return (
     <Row accessible>
       <Column isFlexible>
-        {qty !== null && (
+        {qty === null ? (
+          <Text variant="caption" color="textSecondary">
+            {t('common.total')}
+          </Text>
+        ) : (
           <TierPriceText tierKind={tier.kind} unitPriceSen={tier.unitPriceSen} unit={product.unit} />
         )}
       </Column>
