@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../theme';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -21,9 +22,11 @@ export function AmountRow({ label, amount, isTotal, color, accessory }: AmountRo
         </Text>
         {accessory}
       </Row>
-      <Text variant={isTotal ? 'price' : 'bodyBold'} color={color}>
+      <Text variant={isTotal ? 'price' : 'bodyBold'} color={color} align="right" style={styles.amount}>
         {amount}
       </Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ amount: { maxWidth: '55%' } });
