@@ -1,6 +1,7 @@
 export { findProductIdsByName } from './findProductIdsByName';
 export { getNameKey, normalizeName } from './normalizeName';
 export {
+  buildNameIndex,
   buildSearchIndex,
   buildSearchIndexAsync,
   type SearchableProduct,

@@ -2,7 +2,7 @@ import MiniSearch from 'minisearch';
 import SearchableMap from 'minisearch/SearchableMap';
 
 import type { Product } from '../catalog';
-import { hasHanCharacter, tokenizeName } from './normalizeName';
+import { getNameKey, hasHanCharacter, tokenizeName } from './normalizeName';
 
 export type SearchableProduct = Pick<Product, 'id' | 'names' | 'aliases' | 'generatedAliases'>;
 
@@ -14,9 +14,12 @@ export interface NameEntry {
   source: (typeof NAME_SOURCES)[number];
 }
 
-export interface SearchIndex {
+export interface NameIndex {
   /** Whole names and aliases, by `getNameKey`. */
   entriesByNameKey: SearchableMap<NameEntry[]>;
+}
+
+export interface SearchIndex extends NameIndex {
   /** Parts of names, for a query that starts inside a name or has another word order. */
   termIndex: MiniSearch<{ id: string; terms: string }>;
 }
@@ -44,17 +47,30 @@ function listNames({ names, aliases, generatedAliases }: SearchableProduct) {
   return NAME_SOURCES.flatMap((source) => textsBySource[source].map((text) => ({ source, text })));
 }
 
+function addName(nameIndex: NameIndex, nameKey: string, entry: NameEntry): void {
+  if (nameKey !== '') nameIndex.entriesByNameKey.fetch(nameKey, () => []).push(entry);
+}
+
 function addProduct(searchIndex: SearchIndex, product: SearchableProduct): void {
   const terms = new Set<string>();
   for (const { source, text } of listNames(product)) {
     const tokens = tokenizeName(text);
-    if (tokens.length === 0) continue;
-
-    searchIndex.entriesByNameKey.fetch(tokens.join(''), () => []).push({ productId: product.id, source });
+    addName(searchIndex, tokens.join(''), { productId: product.id, source });
     const isChinese = source === 'generatedAlias' || hasHanCharacter(text);
     for (const term of isChinese ? listSuffixes(tokens) : tokens) terms.add(term);
   }
   searchIndex.termIndex.add({ id: product.id, terms: [...terms].join(' ') });
+}
+
+/** For exact matches only. It leaves out `termIndex`, which takes most of a search index's build time. */
+export function buildNameIndex(products: SearchableProduct[]): NameIndex {
+  const nameIndex: NameIndex = { entriesByNameKey: new SearchableMap() };
+  for (const product of products) {
+    for (const { source, text } of listNames(product)) {
+      addName(nameIndex, getNameKey(text), { productId: product.id, source });
+    }
+  }
+  return nameIndex;
 }
 
 export function buildSearchIndex(products: SearchableProduct[]): SearchIndex {

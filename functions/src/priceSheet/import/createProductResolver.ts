@@ -1,4 +1,4 @@
-import { buildSearchIndex, findProductIdsByName, type ImportRowErrorCode, type Product } from '@petik/domain';
+import { buildNameIndex, findProductIdsByName, type ImportRowErrorCode, type Product } from '@petik/domain';
 
 export type ProductResolver = (productTexts: string[]) => Product | ImportRowErrorCode;
 
@@ -8,12 +8,12 @@ export type ProductResolver = (productTexts: string[]) => Product | ImportRowErr
  */
 export function createProductResolver(products: Product[]): ProductResolver {
   const productById = new Map(products.map((product) => [product.id, product]));
-  const searchIndex = buildSearchIndex(products);
+  const nameIndex = buildNameIndex(products);
 
   return (productTexts) => {
     if (productTexts.length === 0) return 'missingProduct';
     const candidateIdLists = productTexts
-      .map((text) => [...(productById.has(text) ? [text] : []), ...findProductIdsByName(searchIndex, text)])
+      .map((text) => [...(productById.has(text) ? [text] : []), ...findProductIdsByName(nameIndex, text)])
       .filter((candidateIds) => candidateIds.length > 0);
     if (candidateIdLists.length === 0) return 'unknownProduct';
 
