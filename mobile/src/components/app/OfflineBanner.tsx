@@ -15,7 +15,7 @@ import {
 import { spacing } from '../../theme';
 import { Banner } from '../ui';
 
-function StalePricesBanner() {
+function StalePricesBanner({ isInPanel }: { isInPanel: boolean }) {
   const { t, formatTime, formatDateTime } = useTranslation();
   const dispatch = useAppDispatch();
   const updatedAt = useAppSelector(selectCatalogUpdatedAt);
@@ -42,20 +42,31 @@ function StalePricesBanner() {
           ? { label: t('common.actions.retry'), onPress: () => dispatch(retryConnection()) }
           : undefined
       }
-      style={styles.banner}
+      style={!isInPanel && styles.banner}
     />
   );
 }
 
 /** Renders nothing while the data is live. `hasPrices` selects the warning for a screen with catalog prices. */
-export function OfflineBanner({ hasPrices = false }: { hasPrices?: boolean }) {
+export function OfflineBanner({
+  hasPrices = false,
+  isInPanel = false,
+}: {
+  hasPrices?: boolean;
+  isInPanel?: boolean;
+}) {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
   const hasListenerFailed = useAppSelector(selectHasListenerFailed);
 
-  if (hasPrices) return isOffline || hasListenerFailed ? <StalePricesBanner /> : null;
+  if (hasPrices) return isOffline || hasListenerFailed ? <StalePricesBanner isInPanel={isInPanel} /> : null;
   return isOffline ? (
-    <Banner tone="warning" icon={WifiOff} message={t('common.offline.title')} style={styles.banner} />
+    <Banner
+      tone="warning"
+      icon={WifiOff}
+      message={t('common.offline.title')}
+      style={!isInPanel && styles.banner}
+    />
   ) : null;
 }
 

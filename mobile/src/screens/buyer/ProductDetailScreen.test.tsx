@@ -138,5 +138,5 @@ it('tells a business with a contract price that the chart is not what it pays', 
     },
   });
 
-  expect(await screen.findByText('You pay your agreed price of RM 2.60.')).toBeOnTheScreen();
+  expect(await screen.findByText('Your agreed price is RM 2.60 from 10 kg.')).toBeOnTheScreen();
 });

@@ -27,7 +27,7 @@ function WeeklyChangeBadge({ ratio }: { ratio: number }) {
 }
 
 export function PriceHistoryPanel({ product }: { product: Product }) {
-  const { t, formatMoney } = useTranslation();
+  const { t, formatMoney, formatQty } = useTranslation();
   const today = getMalaysiaDate(useServerNow());
   const buyerTiers = listPriceTiers({ product, ...useBuyerTerms(product.id) });
   const contractTier = buyerTiers.find(({ kind }) => kind === 'contract');
@@ -83,7 +83,10 @@ export function PriceHistoryPanel({ product }: { product: Product }) {
       </Text>
       {contractTier && (
         <Text variant="captionBold" color="accentText">
-          {t('catalog.history.contractPrice', { price: formatMoney(contractTier.unitPriceSen) })}
+          {t('catalog.history.contractPrice', {
+            price: formatMoney(contractTier.unitPriceSen),
+            qty: formatQty(contractTier.minQty, product.unit),
+          })}
         </Text>
       )}
       <Column align="center">

@@ -37,7 +37,7 @@ export function ProductSummary(props: ProductSummaryProps) {
           {[...otherNames, t(`catalog.detail.soldBy.${product.unit}`)].join(' · ')}
         </Text>
       </Column>
-      <OfflineBanner hasPrices />
+      <OfflineBanner hasPrices isInPanel />
       <TierTiles {...props} />
       <TierBanner {...props} />
       {description !== '' && <Text color="textSecondary">{description}</Text>}
