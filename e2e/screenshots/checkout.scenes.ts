@@ -116,7 +116,7 @@ scene('payment', async ({ data, openApp, capture }) => {
     await expect(page.getByText(expectedText, { exact: true })).toBeVisible();
     await capture(name);
   }
-  const cancel = (cause: Cancellation['cause']): Partial<Order> => ({
+  const buildCancelledFields = (cause: Cancellation['cause']): Partial<Order> => ({
     status: 'cancelled',
     paymentStatus: 'failed',
     cancellation: { cause, reason: '', isRestocked: false },
@@ -131,7 +131,11 @@ scene('payment', async ({ data, openApp, capture }) => {
     { paymentStatus: 'paid', paidSen: order.totalSen },
     t('checkout.pay.result.paid.title'),
   );
-  await captureChange('payment-failed', cancel('paymentFailed'), t('checkout.pay.result.failed.title'));
+  await captureChange(
+    'payment-failed',
+    buildCancelledFields('paymentFailed'),
+    t('checkout.pay.result.failed.title'),
+  );
   await captureChange(
     'payment-expired',
     { ...cancel('paymentExpired'), paidSen: order.totalSen },

@@ -1,7 +1,7 @@
 export { expect } from '@playwright/test';
-export { listEmails, listPushes, runJob } from '../../dev/server/client';
+export { listPushes } from '../../dev/server/client';
 export { postPaymentCallback } from '../../dev/server/createPaymentRouter';
-export { auth, database, dependencies } from './adminSdk';
+export { auth, database } from './adminSdk';
 export { callFunction } from './callFunction';
 export type { TestData, TestUser } from './createTestData';
 export type { AppWindow } from './openAppWindow';

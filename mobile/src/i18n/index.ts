@@ -1,3 +1,3 @@
 export { createTranslation, type Translation } from './createTranslation';
 export { I18nProvider, useTranslation } from './I18nProvider';
-export type { MessageKey, PlainMessageKey, Translate } from './messageTypes';
+export type { Translate } from './messageTypes';

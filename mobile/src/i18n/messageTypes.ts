@@ -22,11 +22,6 @@ type PlaceholderNameByKey = {
 /** The dotted path of a message, such as `common.actions.retry`. */
 export type MessageKey = keyof PlaceholderNameByKey;
 
-/** A key whose message has no placeholders, for tables that map a value to a label. */
-export type PlainMessageKey = {
-  [Key in MessageKey]: [PlaceholderNameByKey[Key]] extends [never] ? Key : never;
-}[MessageKey];
-
 type MessageArguments<Key extends MessageKey> = [PlaceholderNameByKey[Key]] extends [never]
   ? []
   : [values: { [Name in PlaceholderNameByKey[Key]]: Name extends 'count' ? number : string | number }];

@@ -1,5 +1,5 @@
 export { tones, type ColorName, type Tone } from '../constants/colors';
 export { durationsMs, iconSizes, opacities, radii, shadows, sizes, spacing } from '../constants/layout';
 export { createThemedStyles } from './createThemedStyles';
-export { appearancePreferences, ThemeProvider, useTheme, type AppearancePreference } from './ThemeProvider';
+export { appearancePreferences, ThemeProvider, useTheme } from './ThemeProvider';
 export { useNavigationTheme } from './useNavigationTheme';
