@@ -1,5 +1,5 @@
 import { DEFAULT_SHOP_SETTINGS, type Category, type Product, type ShopSettings } from '@petik/domain';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { serverTimeReceived } from './clockSlice';
@@ -35,7 +35,8 @@ export type ProductSnapshot = { products: Product[]; updatedAt: number };
 function applySnapshot(state: CatalogState, { products, updatedAt }: ProductSnapshot) {
   const productIds = products.map(({ id }) => id);
   // Keeping the array's identity spares every list from rendering on a stock or price change.
-  if (!shallowEqual(productIds, state.productIds)) state.productIds = productIds;
+  // Reading the IDs through the draft's proxy would double this reducer's time.
+  if (!shallowEqual(productIds, original(state.productIds))) state.productIds = productIds;
   state.productById = Object.fromEntries(products.map((product) => [product.id, product]));
   state.updatedAt = updatedAt;
 }
