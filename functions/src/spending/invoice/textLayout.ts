@@ -32,9 +32,14 @@ const BASELINE_OFFSET_RATIO = 0.36;
 /** After a space, and after Chinese text unless punctuation or a space follows. */
 const LINE_BREAK_OPPORTUNITY = /(?<= )|(?<=[\p{Script=Han}，、。])(?![\p{Punctuation} ])/u;
 
+/**
+ * Tabular figures line up the decimal points of a column. Contextual alternates change no digit, yet take over
+ * half of the shaping time. PDFKit accepts this object form, which its typings omit.
+ */
+const AMOUNT_FEATURES = { tnum: true, calt: false } as unknown as PDFKit.Mixins.OpenTypeFeatures[];
+
 function getShapingOptions(text: string): PDFKit.Mixins.TextOptions {
-  // Tabular figures line up the decimal points of a column.
-  if (/^[\d,]+\.\d+$/.test(text)) return { features: ['tnum'] };
+  if (/^[\d,]+\.\d+$/.test(text)) return { features: AMOUNT_FEATURES };
   // Without `features`, PDFKit shapes each word alone and puts right-to-left words in the wrong order.
   return /\p{Script=Arabic}/u.test(text) ? { features: [] } : {};
 }
