@@ -9,9 +9,15 @@ import { registerStopCallback } from './shutdown';
  * Bundles the development entry of the Functions. With `shouldWatch`, an edit rebuilds it and the emulator
  * reloads it; after an edit that does not compile, the previous bundle stays in use.
  */
-export async function buildFunctions({ shouldWatch }: { shouldWatch: boolean }): Promise<void> {
+export async function buildFunctions({
+  shouldWatch,
+  entryPath = path.join(DEV_DIRECTORY, 'functions/index.ts'),
+}: {
+  shouldWatch: boolean;
+  entryPath?: string;
+}): Promise<void> {
   const outputDirectory = path.join(DEV_DIRECTORY, 'functions/dist');
-  const options = await prepareBundle(path.join(DEV_DIRECTORY, 'functions/index.ts'), outputDirectory);
+  const options = await prepareBundle(entryPath, outputDirectory);
   await writeFile(path.join(outputDirectory, '.env.local'), 'METADATA_SERVER_DETECTION=none\n');
 
   const buildContext = await context({

@@ -11,7 +11,7 @@ import { startEmulators } from './startEmulators';
 export type StackKind = 'database' | 'full';
 
 /** Serves a static export, which loads much faster than Metro's development bundle. */
-async function serveExportedApp(): Promise<void> {
+export async function serveExportedApp(): Promise<void> {
   const exitCode = await runExpo(['export', '--platform=web', '--output-dir=dist'], LOOPBACK_HOST);
   if (exitCode !== 0) throw new Error(`The web export exited with code ${exitCode}.`);
   const root = path.join(DEV_DIRECTORY, 'dist');

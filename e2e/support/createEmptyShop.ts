@@ -23,7 +23,7 @@ export function createEmptyShop(data: TestData, openApp: (options: WindowOptions
   data.addCleanup(() => deleteApp(adminApp));
 
   async function replaceProjectId(route: Route) {
-    const response = await route.fetch({ timeout: 90_000 });
+    const response = await route.fetch({ timeout: 90_000, maxRetries: 2 });
     await route.fulfill({ response, body: (await response.text()).replaceAll(PROJECT_ID, projectId) });
   }
 
