@@ -138,7 +138,7 @@ scene('payment', async ({ data, openApp, capture }) => {
   );
   await captureChange(
     'payment-expired',
-    { ...cancel('paymentExpired'), paidSen: order.totalSen },
+    { ...buildCancelledFields('paymentExpired'), paidSen: order.totalSen },
     t('checkout.pay.result.expired.title'),
   );
 });
