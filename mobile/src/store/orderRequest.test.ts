@@ -125,3 +125,20 @@ it('asks for push permission after the first order only', async () => {
 
   expect(services.push.register).toHaveBeenCalledTimes(1);
 });
+
+it('reconnects when the server rejects a line that the stale catalog still allows', async () => {
+  const { store, services } = await launchSignedIn({
+    functions: {
+      placeOrder: () => ({
+        kind: 'rejected',
+        changedLines: [{ productId: 'bayam', problems: [{ kind: 'soldOut' }] }],
+        checkoutProblems: [],
+      }),
+    },
+  });
+  store.dispatch(setCartQty('bayam', 2));
+
+  await store.dispatch(sendOrderRequest(REQUEST));
+
+  expect(services.database.reconnect).toHaveBeenCalledTimes(1);
+});

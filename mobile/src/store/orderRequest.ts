@@ -6,6 +6,7 @@ import {
 } from '@petik/domain';
 import { z } from 'zod';
 
+import { selectCartSummary } from './cartSelectors';
 import { cartLinesRemoved, orderRejected } from './cartSlice';
 import { checkoutChoicesValue } from './checkoutChoices';
 import { checkoutNoteValue } from './checkoutNote';
@@ -14,6 +15,7 @@ import type { AppThunk, RootState } from './createStore';
 import { createOrderByRequestQuery } from './orderQueries';
 import { definePersistedValue } from './persistedValues';
 import { promptForPushOnce } from './pushThunks';
+import { retryConnection } from './session/retryConnection';
 import { selectUserId } from './sessionSlice';
 
 /** Longer than a call with all its retries can run, so an older request can no longer create an order. */
@@ -52,6 +54,17 @@ const recordOutcome =
     dispatch(promptForPushOnce()).catch(crashReporter.record);
   };
 
+/** If the cart shows no reason for a rejected line, the catalog listener is behind the server. */
+const showChangedLines =
+  ({ changedLines }: OrderRejection): AppThunk<void> =>
+  (dispatch, getState) => {
+    dispatch(orderRejected(changedLines.map(({ productId }) => productId)));
+    const { blockedLines, priceChangedLines } = selectCartSummary(getState());
+    if (changedLines.length > 0 && blockedLines.length + priceChangedLines.length === 0) {
+      dispatch(retryConnection());
+    }
+  };
+
 export type SendOrderResult =
   | { kind: 'ok'; orderId: string; request: PlaceOrderRequest }
   | (OrderRejection & { request: PlaceOrderRequest })
@@ -73,7 +86,7 @@ export const sendOrderRequest =
         return { ...result, request };
       case 'rejected':
         dispatch(recordOutcome(attempt, 'notPlaced'));
-        dispatch(orderRejected(result.changedLines.map(({ productId }) => productId)));
+        dispatch(showChangedLines(result));
         return { ...result, request };
       case 'invalidRequest':
         dispatch(recordOutcome(attempt, 'notPlaced'));

@@ -67,6 +67,7 @@ export function Screen({
   );
   const bottom = footer ? (
     <View
+      testID="screen-footer"
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       style={[
         styles.footer,

@@ -17,7 +17,9 @@ it('moves above a footer that is laid out while it shows', async () => {
   await renderScreen(() => <Screen title="Cart" footer={<Text>Checkout</Text>} />);
   await act(() => showToast({ message: 'Saved' }));
 
-  await fireEvent(screen.getByText('Checkout'), 'layout', { nativeEvent: { layout: { height: 120 } } });
+  await fireEvent(screen.getByTestId('screen-footer'), 'layout', {
+    nativeEvent: { layout: { height: 120 } },
+  });
 
   expect(screen.getByTestId('toast')).toHaveStyle({ marginBottom: 120 + spacing.md });
 });
