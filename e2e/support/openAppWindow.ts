@@ -15,7 +15,7 @@ async function launchApp(page: Page, path: string): Promise<void> {
     page.waitForResponse((response) => response.request().resourceType() === 'script', { timeout: 90_000 }),
     page.goto(APP_URL + path, { timeout: 90_000 }),
   ]);
-  if (!bundleResponse.ok()) {
+  if (bundleResponse.status() >= 400) {
     const errorResponse = await fetch(bundleResponse.url());
     throw new Error(`The app did not bundle: ${(await errorResponse.text()).slice(0, 1500)}`);
   }
