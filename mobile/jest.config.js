@@ -49,6 +49,8 @@ function createProject({ watchPlugins, maxWorkers, passWithNoTests, ...preset })
 
 module.exports = {
   projects: [createProject(getIOSPreset()), createProject(getAndroidPreset())],
+  // Jest's default leaves one core idle, which doubles the run on two cores.
+  maxWorkers: '100%',
   // The first render of a test file loads React Native's modules.
   testTimeout: 60_000,
 };
